@@ -1,0 +1,4 @@
+/** Adds a listener, and returns the function that removes it. */
+export type Subscribe<Value = void> = (
+  listener: (value: Value) => void,
+) => () => void;

@@ -1,0 +1,1 @@
+export type CommentServerFrame = {type: 'comment.removed'; id: string};

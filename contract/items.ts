@@ -1,0 +1,79 @@
+import {z} from 'zod';
+import type {Timestamp} from './fields';
+import {latSchema, lngSchema, type Point} from './geo';
+import {TEXT_LIMITS} from './limits';
+import type {Photo} from './photos';
+import {
+  categorySchema,
+  descriptionSchema,
+  photoIdsSchema,
+  titleSchema,
+  type Category,
+  type Person,
+} from './posts';
+import {typedText} from './text';
+
+export const conditionSchema = z.enum(
+  ['as_new', 'good', 'worn', 'needs_repair'],
+  'Choose a condition.',
+);
+export type Condition = z.output<typeof conditionSchema>;
+
+export const locationTypeSchema = z.enum(
+  ['kerb', 'home'],
+  'Say whether it’s on the kerb or at your home.',
+);
+export type LocationType = z.output<typeof locationTypeSchema>;
+
+export type ItemStatus = 'active' | 'taken' | 'expired' | 'removed';
+
+const itemFields = z.object({
+  title: titleSchema,
+  description: descriptionSchema,
+  category: categorySchema,
+  condition: conditionSchema,
+  location_type: locationTypeSchema,
+  lat: latSchema,
+  lng: lngSchema,
+  address: typedText('address', {...TEXT_LIMITS.address, min: 0}),
+  anonymous: z.boolean(),
+  allow_messages: z.boolean(),
+  photo_ids: photoIdsSchema,
+});
+
+export const newItemSchema = itemFields.extend({
+  description: descriptionSchema.default(''),
+  address: itemFields.shape.address.default(''),
+  anonymous: z.boolean().default(false),
+  allow_messages: z.boolean().default(true),
+  photo_ids: photoIdsSchema.default([]),
+});
+export type NewItem = z.output<typeof newItemSchema>;
+
+export const itemChangesSchema = itemFields.partial();
+export type ItemChanges = z.output<typeof itemChangesSchema>;
+
+/** For anyone but its owner, a home item's point is its public point. */
+export interface Item extends Point {
+  id: string;
+  title: string;
+  description: string;
+  category: Category;
+  condition: Condition;
+  location_type: LocationType;
+  approximate: boolean;
+  approx_address: string;
+  distance_m?: number;
+  anonymous: boolean;
+  allow_messages: boolean;
+  status: ItemStatus;
+  reserved: boolean;
+  extended: boolean;
+  gone_reports: number;
+  still_there_at: Timestamp | null;
+  created_at: Timestamp;
+  expires_at: Timestamp;
+  photos: Photo[];
+  poster: Person | null;
+  mine: boolean;
+}

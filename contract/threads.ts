@@ -1,0 +1,1 @@
+export type InboxServerFrame = {type: 'unread.updated'; unread_count: number};

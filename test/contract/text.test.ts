@@ -1,0 +1,30 @@
+import {expect, it} from 'vitest';
+import {TEXT_LIMITS} from '../../contract/limits';
+import {titleSchema} from '../../contract/posts';
+import {searchWords} from '../../contract/searchWords';
+import {typedText} from '../../contract/text';
+
+it('counts characters as people see them', () => {
+  const comment = typedText('comment', TEXT_LIMITS.comment);
+  expect(comment.safeParse('👍🏽'.repeat(300)).success).toBe(true);
+  expect(comment.safeParse('👍🏽'.repeat(301)).success).toBe(false);
+});
+
+it.each([
+  ['   ', 'Add a title.'],
+  ['\u200b\u200b\u200b', 'Add a title.'],
+  [undefined, 'Add a title.'],
+  [7, 'The title must be text.'],
+  [' ab ', 'The title needs at least 3 characters.'],
+  ['a'.repeat(61), 'Keep the title to 60 characters.'],
+  ['nul\0here', 'The title has a character that can’t be saved.'],
+  ['half \ud83d', 'The title has a character that can’t be saved.'],
+])('refuses the title %j', (title, message) => {
+  expect(titleSchema.safeParse(title).error?.issues).toMatchObject([{message}]);
+});
+
+it('reduces text to plain words and their singulars', () => {
+  expect(searchWords('Kid’s CAFÉ shelves, 100%').join(' ')).toBe(
+    'kids kid cafe shelves shelf 100 %',
+  );
+});
