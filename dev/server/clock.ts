@@ -1,0 +1,29 @@
+import sql from 'sql-template-tag';
+import type {Database} from '../../server/db/database';
+import type {Clock} from '../../server/ports/clock';
+
+export interface MovableClock extends Clock {
+  advance(db: Database, seconds: number): Promise<void>;
+}
+
+/** Real time plus an offset, which the database keeps across restarts. */
+export async function loadMovableClock(db: Database): Promise<MovableClock> {
+  let {offset_ms: offsetMs} = await db.transaction(async tx => {
+    await tx.run(sql`select pg_advisory_xact_lock(hashtext('dev.clock'))`);
+    await tx.run(sql`create schema if not exists dev`);
+    await tx.run(
+      sql`create table if not exists dev.clock as select 0::float8 as offset_ms`,
+    );
+    return tx.one<{offset_ms: number}>(sql`select offset_ms from dev.clock`);
+  });
+
+  return {
+    now: () => new Date(Date.now() + offsetMs),
+    async advance(serverDb, seconds) {
+      const moved = await serverDb.one<{offset_ms: number}>(sql`
+        update dev.clock set offset_ms = offset_ms + ${seconds * 1000}
+        returning offset_ms`);
+      offsetMs = moved.offset_ms;
+    },
+  };
+}

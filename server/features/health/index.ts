@@ -1,0 +1,11 @@
+import sql from 'sql-template-tag';
+import {publicRoute} from '../../http/route';
+import type {Feature} from '../feature';
+
+export const health: Feature = {
+  routes: [
+    publicRoute('get', '/healthz', async ({db}) => {
+      await db.run(sql`select`);
+    }),
+  ],
+};

@@ -1,0 +1,5 @@
+import type {Feature} from '../feature';
+import {routes} from './routes';
+import {sendPush} from './service';
+
+export const push: Feature = {routes, jobs: [sendPush]};

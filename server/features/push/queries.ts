@@ -1,0 +1,36 @@
+import sql from 'sql-template-tag';
+import type {Database} from '../../db/database';
+
+export async function dropPushToken(db: Database, token: string) {
+  await db.run(
+    sql`update sessions set push_token = null where push_token = ${token}`,
+  );
+}
+
+/** A token belongs to one session: whoever had that phone before loses it. */
+export function assignPushToken(
+  db: Database,
+  sessionId: string,
+  token: string,
+) {
+  return db.transaction(async tx => {
+    await tx.run(sql`select pg_advisory_xact_lock(hashtext(${token}))`);
+    await dropPushToken(tx, token);
+    await tx.run(
+      sql`update sessions set push_token = ${token} where id = ${sessionId}`,
+    );
+  });
+}
+
+export function findPushableSessions(db: Database, userIds: string[]) {
+  return db.rows<{id: string}>(sql`
+    select id from sessions
+    where user_id = any(${userIds}) and push_token is not null`);
+}
+
+export async function findPushToken(db: Database, sessionId: string) {
+  const session = await db.first<{push_token: string | null}>(
+    sql`select push_token from sessions where id = ${sessionId}`,
+  );
+  return session?.push_token;
+}

@@ -1,0 +1,36 @@
+import type {Me, ProfileChanges} from '../../../contract/account';
+import {snapToGrid} from '../../../contract/privacyGrid';
+import {inTransaction, type Call} from '../../context';
+import {setPhotos} from '../photos/attachments';
+import {suburbAt} from '../places/lookup';
+import {lockViewer, readViewer, saveProfile, type UserRow} from './queries';
+import {meView} from './views';
+
+export async function getMe(call: Call): Promise<Me> {
+  return meView(await readViewer(call), call.now);
+}
+
+function homeSuburbOf({db}: Call, {home_lat: lat, home_lng: lng}: UserRow) {
+  return lat === null || lng === null
+    ? ''
+    : suburbAt(db, snapToGrid({lat, lng}));
+}
+
+export function changeProfile(
+  call: Call,
+  changes: ProfileChanges,
+): Promise<Me> {
+  return inTransaction(call, async tx => {
+    const user = {...(await lockViewer(tx)), ...changes};
+    if (changes.avatar_photo_id !== undefined) {
+      const chosen = changes.avatar_photo_id ? [changes.avatar_photo_id] : [];
+      const parent = {type: 'user', id: user.id} as const;
+      user.avatar_photo_id = await setPhotos(tx, parent, chosen);
+    }
+    if (changes.home_lat !== undefined) {
+      user.home_suburb = await homeSuburbOf(tx, user);
+    }
+    await saveProfile(tx.db, user);
+    return meView(user, tx.now);
+  });
+}

@@ -1,0 +1,50 @@
+create type item_condition as enum ('as_new', 'good', 'worn', 'needs_repair');
+create type location_type as enum ('kerb', 'home');
+create type item_status as enum ('active', 'taken', 'expired', 'removed');
+
+create table items (
+  id uuid primary key,
+  owner_id uuid not null references users on delete cascade,
+  title text not null,
+  description text not null,
+  search_words tsvector not null,
+  category category not null,
+  condition item_condition not null,
+  location_type location_type not null,
+  -- The true place, which only the owner may learn of a home.
+  lat float8 not null,
+  lng float8 not null,
+  address text not null,
+  -- What everyone else sees, and all that searches read.
+  public_lat float8 not null,
+  public_lng float8 not null,
+  approx_address text not null,
+  cover_photo_id uuid,
+  anonymous boolean not null,
+  -- Who the post appears to come from, as blocks see it.
+  persona_id uuid not null generated always as
+    (case when anonymous then id else owner_id end) stored,
+  allow_messages boolean not null,
+  status item_status not null default 'active',
+  reserved boolean not null default false,
+  extended boolean not null default false,
+  expiry_reminded boolean not null default false,
+  still_there_at timestamptz,
+  taken_at timestamptz,
+  hidden boolean not null default false,
+  author_hidden boolean not null default false,
+  created_at timestamptz not null,
+  expires_at timestamptz not null
+);
+
+create index on items (owner_id, created_at);
+create index items_by_expiry on items (expires_at) where status = 'active';
+
+create table gone_reports (
+  item_id uuid not null references items on delete cascade,
+  reporter_id uuid not null references users on delete cascade,
+  reported_at timestamptz not null,
+  primary key (item_id, reporter_id)
+);
+
+create index on gone_reports (reporter_id);
