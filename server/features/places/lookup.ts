@@ -12,3 +12,7 @@ export async function suburbAt(db: Database, point: Point): Promise<string> {
     order by ${distance} limit 1`);
   return suburb?.name ?? '';
 }
+
+export function addressAt(db: Database, point: Point): Promise<string> {
+  return suburbAt(db, point);
+}
