@@ -50,7 +50,12 @@ export const newItemSchema = itemFields.extend({
 });
 export type NewItem = z.output<typeof newItemSchema>;
 
-export const itemChangesSchema = itemFields.partial();
+export const itemChangesSchema = itemFields
+  .partial()
+  .refine(({lat, lng}) => (lat === undefined) === (lng === undefined), {
+    path: ['lat'],
+    error: 'Change lat and lng together.',
+  });
 export type ItemChanges = z.output<typeof itemChangesSchema>;
 
 /** For anyone but its owner, a home item's point is its public point. */
@@ -63,6 +68,8 @@ export interface Item extends Point {
   location_type: LocationType;
   approximate: boolean;
   approx_address: string;
+  /** Only for the owner, and for someone with whom they shared it. */
+  address?: string;
   distance_m?: number;
   anonymous: boolean;
   allow_messages: boolean;
@@ -76,4 +83,12 @@ export interface Item extends Point {
   photos: Photo[];
   poster: Person | null;
   mine: boolean;
+}
+
+/** What `GET /items/:id` and every change to an item answer with. */
+export interface ItemDetail extends Item {
+  /** The place is the one that the giver sent to this viewer in a message. */
+  address_shared: boolean;
+  /** This viewer's Gone report is among `gone_reports`. */
+  reported_gone: boolean;
 }

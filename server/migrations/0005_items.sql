@@ -8,6 +8,8 @@ create table items (
   title text not null,
   description text not null,
   search_words tsvector not null,
+  -- Requests are matched on the title alone.
+  title_words text[] not null default '{}',
   category category not null,
   condition item_condition not null,
   location_type location_type not null,
@@ -29,6 +31,8 @@ create table items (
   reserved boolean not null default false,
   extended boolean not null default false,
   expiry_reminded boolean not null default false,
+  -- The count of its rows in `gone_reports`, kept here so that a report is live.
+  gone_reports int not null default 0,
   still_there_at timestamptz,
   taken_at timestamptz,
   hidden boolean not null default false,
@@ -37,8 +41,10 @@ create table items (
   expires_at timestamptz not null
 );
 
-create index on items (owner_id, created_at);
+create index on items (owner_id, created_at, id);
 create index items_by_expiry on items (expires_at) where status = 'active';
+create index items_to_remind on items (location_type, expires_at)
+where status = 'active' and not expiry_reminded;
 
 create table gone_reports (
   item_id uuid not null references items on delete cascade,

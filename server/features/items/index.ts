@@ -1,3 +1,4 @@
 import type {Feature} from '../feature';
+import {routes} from './routes';
 
-export const items: Feature = {routes: []};
+export const items: Feature = {routes};
