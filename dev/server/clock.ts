@@ -8,14 +8,9 @@ export interface MovableClock extends Clock {
 
 /** Real time plus an offset, which the database keeps across restarts. */
 export async function loadMovableClock(db: Database): Promise<MovableClock> {
-  let {offset_ms: offsetMs} = await db.transaction(async tx => {
-    await tx.run(sql`select pg_advisory_xact_lock(hashtext('dev.clock'))`);
-    await tx.run(sql`create schema if not exists dev`);
-    await tx.run(
-      sql`create table if not exists dev.clock as select 0::float8 as offset_ms`,
-    );
-    return tx.one<{offset_ms: number}>(sql`select offset_ms from dev.clock`);
-  });
+  let {offset_ms: offsetMs} = await db.one<{offset_ms: number}>(
+    sql`select offset_ms from dev.clock`,
+  );
 
   return {
     now: () => new Date(Date.now() + offsetMs),

@@ -7,11 +7,14 @@ import type {MovableClock} from './clock';
 import type {IdentityProvider} from './identityProvider';
 import type {PushRecorder} from './pushRecorder';
 import {settleJobs} from './settle';
+import {storeRoutes} from './store/routes';
+import type {StandInStore} from './store/standInStore';
 
 export interface StandIns {
   clock: MovableClock;
   identityProvider: IdentityProvider;
   pushRecorder: PushRecorder;
+  store: StandInStore;
 }
 
 const identitySchema = z.object({
@@ -21,7 +24,7 @@ const identitySchema = z.object({
 const advanceSchema = z.object({advance_seconds: z.number().min(0).max(1e9)});
 
 export function devRoutes(
-  {clock, identityProvider, pushRecorder}: StandIns,
+  {clock, identityProvider, pushRecorder, store}: StandIns,
   sweepNow: () => Promise<void>,
 ): Route[] {
   return [
@@ -39,5 +42,6 @@ export function devRoutes(
     publicRoute('get', '/dev/pushes', async () => ({
       pushes: pushRecorder.pushes,
     })),
+    ...storeRoutes(store),
   ];
 }

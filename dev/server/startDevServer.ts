@@ -11,6 +11,8 @@ import {startIdentityProvider} from './identityProvider';
 import {databaseUrlFor, ensureDatabase} from './postgres';
 import {createPushRecorder} from './pushRecorder';
 import {devRoutes, type StandIns} from './routes';
+import {createStandInStore} from './store/standInStore';
+import {createDevTables} from './tables';
 
 const DEV_SETTINGS = {
   PHOTO_DIR: '.data/photos',
@@ -47,13 +49,16 @@ export async function startDevServer(
 
   await ensureDatabase(settings.DATABASE_URL);
   const pool = createPool(settings.DATABASE_URL, log);
-  const clock = await loadMovableClock(createDatabase(pool));
+  const db = createDatabase(pool);
+  await createDevTables(db);
+  const clock = await loadMovableClock(db);
   await pool.end();
 
   const standIns = {
     clock,
     identityProvider: await startIdentityProvider(settings, clock),
     pushRecorder: createPushRecorder(),
+    store: await createStandInStore(settings.APP_BUNDLE_ID, clock),
   };
   const server: RunningServer = await createServer({
     settings,
@@ -63,6 +68,7 @@ export async function startDevServer(
       identity: standIns.identityProvider.verifiers,
       photoStore: createDiskPhotoStore(settings.PHOTO_DIR),
       pushSender: standIns.pushRecorder,
+      store: standIns.store.verifier,
       ...options.adapters,
     },
     extraRoutes: [

@@ -3,6 +3,7 @@ import type {Clock} from './clock';
 import type {IdentityVerifier} from './identity';
 import type {PhotoStore} from './photoStore';
 import type {PushSender} from './pushSender';
+import type {Store} from './store';
 
 /** All that the server needs from outside but PostgreSQL. An entry point hands it in. */
 export interface Adapters {
@@ -10,4 +11,5 @@ export interface Adapters {
   identity: Record<AuthProvider, IdentityVerifier>;
   photoStore: PhotoStore;
   pushSender: PushSender;
+  store: Store;
 }

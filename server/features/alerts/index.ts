@@ -1,3 +1,10 @@
 import type {Feature} from '../feature';
+import {sendAlerts} from './delivery';
+import {forgetOldAlerts} from './matching';
+import {routes} from './routes';
 
-export const alerts: Feature = {routes: []};
+export const alerts: Feature = {
+  routes,
+  jobs: [sendAlerts],
+  sweeps: [forgetOldAlerts],
+};

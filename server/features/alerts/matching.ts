@@ -1,0 +1,61 @@
+import {subDays} from 'date-fns/subDays';
+import {subHours} from 'date-fns/subHours';
+import sql from 'sql-template-tag';
+import type {LocationType} from '../../../contract/items';
+import {LIMITS} from '../../../contract/limits';
+import type {Work} from '../../context';
+import {blockedBy} from '../posts/visibility';
+
+export interface NewItemRow {
+  id: string;
+  title: string;
+  location_type: LocationType;
+  approx_address: string;
+}
+
+/** Nothing, if the item went while its job waited. */
+export function findNewItem({db, now}: Work, id: string) {
+  return db.first<NewItemRow>(sql`
+    select id, items.title, location_type, approx_address
+    from items join posts using (id)
+    where id = ${id} and type = 'item' and not withdrawn and open_until > ${now}`);
+}
+
+/** Selects the users whose rule takes an item, judged by its public point. */
+export function matchingRules(itemId: string, now: Date) {
+  const spot = sql`box(point(public_lng, public_lat))`;
+  return sql`
+    select rule.user_id from items item
+    join alert_rules rule on rule.enabled
+      and (rule.bounds @> ${spot} or rule.far_bounds @> ${spot})
+      and item.category = any(rule.categories)
+      and distance_m(rule.lat, rule.lng, public_lat, public_lng) <= rule.radius_km * 1000
+    join users on users.id = rule.user_id
+    where item.id = ${itemId} and rule.user_id <> item.owner_id
+      and users.pro_expires_at > ${now}
+      and not ${blockedBy(sql`rule.user_id`, 'item')}`;
+}
+
+/** Records an alert for each matching user who is under the hourly cap, and resolves them. */
+export async function claimRecipients(tx: Work, itemId: string) {
+  const {db, now} = tx;
+  // Locked in one order, so that simultaneous posts take turns and can't deadlock.
+  const matches = await db.rows<{user_id: string}>(sql`
+    ${matchingRules(itemId, now)} order by rule.user_id for no key update of rule`);
+  // A second statement, so that the count sees what the lock's last holder added.
+  const claimed = await db.rows<{user_id: string}>(sql`
+    insert into sent_alerts (user_id, item_id, sent_at)
+    select recipient, ${itemId}, ${now}
+    from unnest(${matches.map(match => match.user_id)}::uuid[]) recipient
+    where ${LIMITS.alertsPerHour} > (
+      select count(*) from sent_alerts
+      where user_id = recipient and sent_at > ${subHours(now, 1)})
+    on conflict do nothing
+    returning user_id`);
+  return claimed.map(alert => alert.user_id);
+}
+
+/** A day is longer than the queue waits to rerun a job whose process died. */
+export async function forgetOldAlerts({db, now}: Work) {
+  await db.run(sql`delete from sent_alerts where sent_at < ${subDays(now, 1)}`);
+}
