@@ -3,6 +3,7 @@ import {LIFE_HOURS} from '../../../contract/itemLife';
 import type {ItemDetail, NewItem} from '../../../contract/items';
 import type {Call} from '../../context';
 import {createOnce} from '../../db/idempotency';
+import {sendAlerts} from '../alerts/delivery';
 import {setPhotos} from '../photos/attachments';
 import {POSTING_ALLOWANCE} from '../posts/postingLimit';
 import {requireAllowance} from '../users/allowance';
@@ -26,6 +27,7 @@ export async function postItem(
       created_at: tx.now,
       expires_at: addHours(tx.now, LIFE_HOURS[fields.location_type]),
     });
+    await sendAlerts.enqueue(tx.db, [{itemId: id}]);
   });
   return getItem(call, itemId);
 }
