@@ -1,5 +1,6 @@
 import {attempt} from 'es-toolkit';
 import {z} from 'zod';
+import {changesTo} from './changes';
 import {
   pageQuerySchema,
   queryList,
@@ -71,7 +72,7 @@ export const newEventSchema = eventFields.extend({
 });
 export type NewEvent = z.output<typeof newEventSchema>;
 
-export const eventChangesSchema = eventFields.partial();
+export const eventChangesSchema = changesTo(eventFields);
 export type EventChanges = z.output<typeof eventChangesSchema>;
 
 export const eventSearchSchema = circleQuerySchema.extend({

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {changesTo} from './changes';
 import {pageQuerySchema, type Timestamp} from './fields';
 import {circleQuerySchema, latSchema, lngSchema, type Point} from './geo';
 import {TEXT_LIMITS} from './limits';
@@ -29,7 +30,7 @@ export const newRequestSchema = requestFields.extend({
 });
 export type NewRequest = z.output<typeof newRequestSchema>;
 
-export const requestChangesSchema = requestFields.partial();
+export const requestChangesSchema = changesTo(requestFields);
 export type RequestChanges = z.output<typeof requestChangesSchema>;
 
 export const requestSearchSchema = circleQuerySchema.extend(

@@ -1,0 +1,12 @@
+import {postFeed} from './postFeed';
+import {findEvents} from './queries';
+import {eventView} from './views';
+
+export const followEvents = postFeed({
+  table: 'events',
+  find: findEvents,
+  view: eventView,
+  subscribed: {type: 'events.subscribed'},
+  created: event => ({type: 'event.created', event}),
+  updated: event => ({type: 'event.updated', event}),
+});

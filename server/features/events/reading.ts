@@ -1,0 +1,63 @@
+import sql from 'sql-template-tag';
+import type {EventMap, EventSearch, LocalEvent} from '../../../contract/events';
+import type {Page} from '../../../contract/fields';
+import type {Point} from '../../../contract/geo';
+import type {Call} from '../../context';
+import {timeKey, toPage} from '../../db/paging';
+import {notFound} from '../../problem';
+import {requireTierFor} from '../billing/tierGuard';
+import {hasBlocked} from '../posts/visibility';
+import {findEvents, findOwnEvents, type EventRow} from './queries';
+import {findEventPage, findSoonestEvents} from './search';
+import {eventView} from './views';
+
+const MOST_ON_MAP = 200;
+
+function viewFor({viewer, now}: Call, origin?: Point | null) {
+  return (event: EventRow) =>
+    eventView(event, {mine: event.owner_id === viewer.id, now, origin});
+}
+
+export async function getEvent(
+  call: Call,
+  id: string,
+  origin?: Point | null,
+): Promise<LocalEvent> {
+  const [event] = await findEvents(call, [id]);
+  if (!event || event.withdrawn || hasBlocked(call.viewer, event)) {
+    throw notFound('event');
+  }
+  return viewFor(call, origin)(event);
+}
+
+export async function listEvents(
+  call: Call,
+  search: EventSearch,
+): Promise<Page<'events', LocalEvent>> {
+  requireTierFor(call, search);
+  const {rows, next_cursor} = await findEventPage(call, search);
+  return {events: rows.map(viewFor(call, search)), next_cursor};
+}
+
+export async function mapEvents(
+  call: Call,
+  search: EventSearch,
+): Promise<EventMap> {
+  requireTierFor(call, search);
+  const notOver = sql`ends_at > ${call.now}`;
+  const rows = await findSoonestEvents(call, search, notOver, MOST_ON_MAP + 1);
+  return {
+    events: rows.slice(0, MOST_ON_MAP).map(viewFor(call, search)),
+    truncated: rows.length > MOST_ON_MAP,
+  };
+}
+
+export async function listOwnEvents(
+  call: Call,
+  cursor: string | undefined,
+): Promise<Page<'events', LocalEvent>> {
+  const {rows, next_cursor} = toPage(await findOwnEvents(call, cursor), event =>
+    timeKey(event.created_at, event.id),
+  );
+  return {events: rows.map(viewFor(call)), next_cursor};
+}

@@ -1,0 +1,79 @@
+import sql, {empty, type Sql} from 'sql-template-tag';
+import type {Circle} from '../../../contract/geo';
+import type {
+  NewRequest,
+  OwnRequestsQuery,
+  RequestStatus,
+} from '../../../contract/requests';
+import type {Call, Work} from '../../context';
+import {withinCircle} from '../../db/circle';
+import {pageByTime} from '../../db/paging';
+import {blockedBy, type Attributed} from '../posts/visibility';
+import type {PersonColumns} from '../users/views';
+
+/** What the seeker sets, and what is worked out from it. */
+export interface RequestColumns extends NewRequest {
+  id: string;
+  match_words: string[];
+  public_lat: number;
+  public_lng: number;
+  approx_address: string;
+}
+
+export interface RequestRow extends RequestColumns, Attributed, PersonColumns {
+  owner_id: string;
+  status: RequestStatus;
+  /** Deleted by its owner, or hidden by a moderator. */
+  withdrawn: boolean;
+  created_at: Date;
+}
+
+const REQUEST_ROWS = sql`
+  select requests.id, owner_id, persona_id, title, match_words, category, note,
+    lat, lng, public_lat, public_lng, approx_address, status, requests.created_at,
+    display_name, avatar_photo_id,
+    requests.hidden or author_hidden or deleted as withdrawn
+  from requests join users on users.id = owner_id`;
+
+function newestFirst(cursor: string | undefined): Sql {
+  const age = {time: sql`requests.created_at`, id: sql`requests.id`};
+  return pageByTime(age, 'desc', cursor);
+}
+
+/** In every state: the caller decides who may see them. */
+export function findRequests({db}: Work, ids: string[]) {
+  return db.rows<RequestRow>(
+    sql`${REQUEST_ROWS} where requests.id = any(${ids})`,
+  );
+}
+
+export function lockRequest({db}: Work, id: string) {
+  return db.first<RequestRow>(
+    sql`${REQUEST_ROWS} where requests.id = ${id} for update of requests`,
+  );
+}
+
+export function findOpenRequests(
+  {db, viewer}: Call,
+  circle: Circle,
+  cursor: string | undefined,
+  condition: Sql = sql`true`,
+) {
+  return db.rows<RequestRow>(sql`
+    ${REQUEST_ROWS}
+    where status = 'open' and not deleted and not requests.hidden and not author_hidden
+      and ${condition} and ${withinCircle('requests', circle)}
+      and not ${blockedBy(viewer.id, 'requests')}
+    ${newestFirst(cursor)}`);
+}
+
+export function findOwnRequests(
+  {db, viewer}: Call,
+  {status, cursor}: OwnRequestsQuery,
+) {
+  return db.rows<RequestRow>(sql`
+    ${REQUEST_ROWS}
+    where owner_id = ${viewer.id} and not deleted and not requests.hidden
+      ${status ? sql`and status = ${status}` : empty}
+    ${newestFirst(cursor)}`);
+}

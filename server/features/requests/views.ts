@@ -1,0 +1,33 @@
+import {distanceMetres, type Point} from '../../../contract/geo';
+import type {WantedRequest} from '../../../contract/requests';
+import {personView} from '../users/views';
+import type {RequestRow} from './queries';
+
+export function publicPointOf(post: {
+  public_lat: number;
+  public_lng: number;
+}): Point {
+  return {lat: post.public_lat, lng: post.public_lng};
+}
+
+export function requestView(
+  request: RequestRow,
+  {mine, origin}: {mine: boolean; origin?: Point | null},
+): WantedRequest {
+  const point = mine ? request : publicPointOf(request);
+  return {
+    id: request.id,
+    title: request.title,
+    category: request.category,
+    note: request.note,
+    lat: point.lat,
+    lng: point.lng,
+    approximate: !mine,
+    approx_address: request.approx_address,
+    distance_m: origin ? Math.round(distanceMetres(origin, point)) : undefined,
+    status: request.status,
+    created_at: request.created_at.toISOString(),
+    poster: personView(request, {anonymous: false}),
+    mine,
+  };
+}
