@@ -18,4 +18,4 @@ create index on comments (author_id, created_at);
 
 create trigger announce
 after insert or update of author_id, deleted, hidden, author_hidden on comments
-for each row execute function announce_change('id', 'parent_type', 'parent_id');
+for each row execute function announce_change('id');

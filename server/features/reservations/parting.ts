@@ -1,0 +1,27 @@
+import sql from 'sql-template-tag';
+import type {Call} from '../../context';
+import {blankAddresses} from '../threads/writes';
+import {endReservations, releaseReservations} from './releasing';
+
+/** A blocker can't open the thread again, so its reservation and their address end now. */
+export async function endHandover(tx: Call, threadId: string): Promise<void> {
+  const {id} = tx.viewer;
+  await releaseReservations(
+    tx,
+    sql`thread_id = ${threadId} and ${id} in (owner_id, other_id)`,
+    id,
+  );
+  await blankAddresses(tx, sql`thread_id = ${threadId} and sender_id = ${id}`);
+}
+
+/** The first step of deleting an account. What others can still read stays. */
+export async function leaveThreads(tx: Call): Promise<void> {
+  const {id} = tx.viewer;
+  await endReservations(tx, sql`owner_id = ${id}`);
+  await releaseReservations(tx, sql`other_id = ${id}`, id);
+  await blankAddresses(tx, sql`sender_id = ${id}`);
+  await tx.db.run(sql`
+    delete from threads where id in (
+      select id from thread_sides
+      where user_id = ${id} and (counterpart_id is null or first_message_at is null))`);
+}

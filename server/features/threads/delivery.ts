@@ -1,0 +1,33 @@
+import {summaryOf} from '../../../contract/messages';
+import {nameOf} from '../../../contract/posts';
+import type {PushMessage} from '../../../contract/push';
+import type {Thread} from '../../../contract/threads';
+import type {Work} from '../../context';
+import {notify} from '../push/service';
+import {findSides} from './queries';
+import {threadView} from './views';
+import {insertMessages, type NewMessage} from './writes';
+
+// Made from the recipient's own view, so it names nobody whom the thread doesn't.
+// It never holds an address, because a push can't be withdrawn.
+function pushFor(thread: Thread, {kind, body = ''}: NewMessage): PushMessage {
+  const name = nameOf(thread.person);
+  return {
+    title: thread.post ? `${name} · ${thread.post.title}` : name,
+    body: summaryOf({kind, body, mine: false}),
+    data: {type: 'thread', id: thread.id},
+  };
+}
+
+/** Adds a message to each thread, and pushes it to those who haven't blocked its sender. */
+export async function deliver(
+  tx: Work,
+  threadIds: string[],
+  message: NewMessage,
+): Promise<void> {
+  const added = await insertMessages(tx, threadIds, message);
+  const recipientIds = added.map(row => row.recipient_id);
+  for (const side of await findSides(tx, threadIds, recipientIds)) {
+    await notify(tx.db, [side.user_id], pushFor(threadView(side), message));
+  }
+}

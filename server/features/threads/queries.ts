@@ -1,0 +1,139 @@
+import sql, {type Sql} from 'sql-template-tag';
+import type {MessageGist} from '../../../contract/messages';
+import type {Place} from '../../../contract/places';
+import type {PostType} from '../../../contract/posts';
+import type {ThreadPost} from '../../../contract/threads';
+import type {Call, Work} from '../../context';
+import type {Database} from '../../db/database';
+import {pageByTime} from '../../db/paging';
+import {blockedBy} from '../posts/visibility';
+import type {PersonColumns} from '../users/views';
+
+/** A thread as `user_id` has it. The person's columns are the counterpart's. */
+export interface SideRow extends PersonColumns {
+  id: string;
+  parent_type: PostType;
+  parent_id: string;
+  user_id: string;
+  owns_post: boolean;
+  owner_wrote: boolean;
+  anonymous: boolean;
+  allow_messages: boolean;
+  post:
+    | (Pick<ThreadPost, 'title' | 'state' | 'location_type'> & {
+        cover_photo_id: string | null;
+      })
+    | null;
+  first_message_at: Date | null;
+  last_message_at: Date | null;
+  last_message: MessageGist | null;
+  unread_count: number;
+  reserved_here: boolean;
+  pickup_at: Date | null;
+  shared_place: Place | null;
+}
+
+type ListedSideRow = SideRow & {first_message_at: Date; last_message_at: Date};
+
+// To an asker the counterpart is the post's persona; to its owner, a named person.
+const SIDES = sql`
+  thread_sides side
+  left join lateral (
+    select * from posts where type = side.parent_type and id = side.parent_id limit 1
+  ) post on true
+  cross join lateral (select
+    case when side.owns_post then side.counterpart_id else post.id end as id,
+    case when side.owns_post then side.counterpart_id else post.persona_id end as persona_id
+  ) persona`;
+
+const UNBLOCKED = sql`not ${blockedBy(sql`side.user_id`, 'persona')}`;
+
+const UNREAD = sql`read_at is null and shown`;
+
+const postState = (now: Date) => sql`case
+  when post.open_until > ${now} then case when items.reserved then 'reserved' else 'open' end
+  when items.status = 'taken' then 'taken'
+  when post.type = 'item' then 'expired'
+  when post.type = 'request' then (select status::text from requests where id = post.id)
+  when (select cancelled from events where id = post.id) then 'cancelled'
+  else 'ended' end`;
+
+function selectSides<Row extends SideRow>({db, now}: Work, where: Sql) {
+  return db.rows<Row>(
+    sql`
+    select side.*, counterpart.display_name, counterpart.avatar_photo_id,
+      post.anonymous is true as anonymous, post.allow_messages is true as allow_messages,
+      case when not post.withdrawn then json_build_object(
+        'title', post.title, 'cover_photo_id', post.cover_photo_id,
+        'location_type', items.location_type, 'state', ${postState(now)}) end as post,
+      latest.gist as last_message,
+      reservations.thread_id is not null as reserved_here, reservations.pickup_at,
+      (select count(*)::int from messages
+       where recipient_id = side.user_id and thread_id = side.id and ${UNREAD}) as unread_count,
+      (select json_build_object('address', address, 'lat', lat, 'lng', lng) from messages
+       where thread_id = side.id and address is not null and shown) as shared_place
+    from ${SIDES}
+    left join items on items.id = side.parent_id
+    left join reservations on reservations.thread_id = side.id
+    left join users counterpart on counterpart.id = side.counterpart_id and not counterpart.hidden
+    left join lateral (
+      select json_build_object(
+        'kind', kind, 'body', body, 'mine', sender_id is not distinct from side.user_id) as gist
+      from messages where thread_id = side.id and shown order by created_at desc limit 1
+    ) latest on true
+    where ${UNBLOCKED} and ${where}`,
+    {prepared: true},
+  );
+}
+
+/** These users' sides of these threads, less those whose counterpart they've blocked. */
+export function findSides(work: Work, threadIds: string[], userIds: string[]) {
+  return selectSides(
+    work,
+    sql`side.id = any(${threadIds}) and side.user_id = any(${userIds})`,
+  );
+}
+
+export function findInboxPage(call: Call, cursor?: string) {
+  const order = {time: sql`side.last_message_at`, id: sql`side.id`};
+  return selectSides<ListedSideRow>(
+    call,
+    sql`side.user_id = ${call.viewer.id}
+      and side.last_message_at is not null and latest.gist is not null
+      ${pageByTime(order, 'desc', cursor)}`,
+  );
+}
+
+export function findAskersPage(call: Call, postId: string, cursor?: string) {
+  const order = {time: sql`side.first_message_at`, id: sql`side.id`};
+  return selectSides<ListedSideRow>(
+    call,
+    sql`side.parent_id = ${postId} and side.owns_post and latest.gist is not null
+      ${pageByTime(order, 'asc', cursor)}`,
+  );
+}
+
+export async function countUnread(db: Database, userId: string) {
+  const total = await db.first<{count: number | null}>(
+    sql`
+    select sum(unread.count)::int as count from ${SIDES} join (
+      select thread_id, count(*) from messages
+      where recipient_id = ${userId} and ${UNREAD} group by thread_id
+    ) unread on unread.thread_id = side.id
+    where side.user_id = ${userId} and ${UNBLOCKED}`,
+    {prepared: true},
+  );
+  return total?.count ?? 0;
+}
+
+export interface ThreadPeople {
+  id: string;
+  owner_id: string | null;
+  other_id: string | null;
+}
+
+export function findThreadsOfPosts(db: Database, postIds: string[]) {
+  return db.rows<ThreadPeople & {started: boolean}>(sql`
+    select id, owner_id, other_id, first_message_at is not null as started
+    from threads where parent_id = any(${postIds})`);
+}
