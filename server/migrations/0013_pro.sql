@@ -55,20 +55,6 @@ create table alert_rules (
 create index alert_rules_by_bounds on alert_rules using gist (bounds) where enabled;
 create index on alert_rules using gist (far_bounds) where far_bounds is not null;
 
--- A rule centred on home moves with it. With no home left, it follows the phone.
-create function move_home_alerts() returns trigger language plpgsql as $$
-begin
-  update alert_rules set
-    centre = case when new.home_lat is null then 'current' else centre end,
-    lat = coalesce(new.home_lat, lat),
-    lng = coalesce(new.home_lng, lng)
-  where user_id = new.id and centre = 'home';
-  return null;
-end $$;
-
-create trigger move_home_alerts after update of home_lat, home_lng on users
-for each row execute function move_home_alerts();
-
 -- `item_id` has no foreign key, so an alert counts towards the cap after its item has gone.
 create table sent_alerts (
   user_id uuid not null references alert_rules on delete cascade,

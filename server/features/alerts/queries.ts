@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import {boundsAround} from '../../../contract/bounds';
-import type {Circle, Point} from '../../../contract/geo';
+import type {Circle} from '../../../contract/geo';
 import type {AlertRule} from '../../../contract/pro';
 import type {Call} from '../../context';
 
@@ -31,10 +31,4 @@ export function saveRule({db, viewer}: Call, rule: AlertRule) {
       radius_km = excluded.radius_km, categories = excluded.categories,
       enabled = excluded.enabled, bounds = excluded.bounds, far_bounds = excluded.far_bounds
     returning ${RULE}`);
-}
-
-export async function moveCurrentCentre({db, viewer}: Call, {lat, lng}: Point) {
-  await db.run(sql`
-    update alert_rules set lat = ${lat}, lng = ${lng}
-    where user_id = ${viewer.id} and centre = 'current'`);
 }
