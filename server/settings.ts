@@ -2,7 +2,29 @@ import {z} from 'zod';
 
 const count = z.coerce.number().int().min(0);
 
-export const databaseSettingsSchema = z.object({DATABASE_URL: z.string()});
+export function commaList(entry: z.ZodType<string, string>) {
+  return z
+    .string()
+    .transform(list => list.split(',').map(one => one.trim()))
+    .pipe(z.array(entry));
+}
+
+const proxySchema = z.union(
+  [
+    z.enum(['loopback', 'uniquelocal']),
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+  ],
+  'Give addresses, subnets, "loopback" or "uniquelocal".',
+);
+
+export const databaseSettingsSchema = z.object({
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'It begins with postgresql://.'),
+});
 
 /** What the server needs whichever adapters it is handed. */
 export const settingsSchema = databaseSettingsSchema.extend({
@@ -13,7 +35,7 @@ export const settingsSchema = databaseSettingsSchema.extend({
   CONTACT_EMAIL: z.email(),
   APPLE_TEAM_ID: z.string(),
   APP_BUNDLE_ID: z.string(),
-  TRUSTED_PROXIES: z.string().default('loopback'),
+  TRUSTED_PROXIES: commaList(proxySchema).default(['loopback']),
   REQUESTS_PER_MINUTE: count.min(1).default(1200),
   SIGN_INS_PER_MINUTE: count.min(1).default(120),
   LOG_LEVEL: z
