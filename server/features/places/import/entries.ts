@@ -1,0 +1,90 @@
+import {mapValues} from 'es-toolkit';
+import type {Point} from '../../../../contract/geo';
+
+const BLANK_TEXTS = {
+  number: '',
+  unit: '',
+  street: '',
+  suburb: '',
+  region: '',
+  regionName: '',
+  postcode: '',
+};
+type Texts = typeof BLANK_TEXTS;
+
+/** A row as its file has it. */
+export interface SourceRow extends Partial<Texts> {
+  kind: 'address' | 'suburb';
+  lat?: string;
+  lng?: string;
+  estimated?: boolean;
+}
+
+/** A usable row. One with no street is a suburb. */
+export interface Entry extends Point, Texts {
+  estimated: boolean;
+}
+
+export type SkipReason =
+  | 'no coordinates'
+  | 'coordinates that aren’t a latitude and a longitude'
+  | 'coordinates of 0, 0'
+  | 'no house number'
+  | 'no street'
+  | 'no place name'
+  | 'a value over 100 characters'
+  | 'more cells than the header';
+
+const LONGEST_VALUE = 100;
+const PLACEHOLDER = /^(null|undefined|unavailable|#?n\/a|[^\p{L}\p{N}]*)$/iu;
+
+function clean(value = '') {
+  const text = value.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  return PLACEHOLDER.test(text) ? '' : text.normalize();
+}
+
+/** No coordinate reaches 1,000, so a comma can only be the decimal mark. */
+function degrees(text: string) {
+  return Number(text.replace(',', '.').replace('−', '-'));
+}
+
+function readPoint(row: SourceRow): Point | SkipReason {
+  const [latText, lngText] = [clean(row.lat), clean(row.lng)];
+  if (!latText || !lngText) {
+    return 'no coordinates';
+  }
+  const [lat, lng] = [degrees(latText), degrees(lngText)];
+  if (!(Math.abs(lat) <= 90 && Math.abs(lng) <= 180)) {
+    return 'coordinates that aren’t a latitude and a longitude';
+  }
+  return lat === 0 && lng === 0 ? 'coordinates of 0, 0' : {lat, lng};
+}
+
+function findFault(kind: SourceRow['kind'], texts: Texts): SkipReason | null {
+  if (Object.values(texts).some(text => text.length > LONGEST_VALUE)) {
+    return 'a value over 100 characters';
+  }
+  if (kind === 'suburb') {
+    return texts.suburb ? null : 'no place name';
+  }
+  if (!texts.street) {
+    return 'no street';
+  }
+  return texts.number ? null : 'no house number';
+}
+
+export function toEntry(row: SourceRow): Entry | SkipReason {
+  const point = readPoint(row);
+  if (typeof point === 'string') {
+    return point;
+  }
+  const texts = mapValues(BLANK_TEXTS, (_, field) => clean(row[field]));
+  const estimated = row.estimated ?? false;
+  return findFault(row.kind, texts) ?? {...texts, ...point, estimated};
+}
+
+/** What became of one row of a file. */
+export interface Outcome {
+  line: number;
+  entry: Entry | SkipReason;
+}

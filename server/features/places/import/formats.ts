@@ -1,0 +1,37 @@
+import {StartupError} from '../../../settings';
+import type {Outcome} from './entries';
+import {isGeoNamesRow, readGeoNames} from './geoNames';
+import {findCsvHeader, readOpenAddressesCsv} from './openAddressesCsv';
+import {readOpenAddressesGeoJson} from './openAddressesGeoJson';
+import {readText} from './textFile';
+
+async function openingLines(file: string) {
+  for await (const chunk of readText(file)) {
+    return chunk.split(/\r\n|\n|\r/);
+  }
+  return [];
+}
+
+/** Tells a file's format by what it holds, whatever it is called. */
+export async function openPlacesFile(
+  file: string,
+): Promise<AsyncIterable<Outcome>> {
+  const lines = await openingLines(file);
+  const first = lines.find(line => line.trim());
+  if (!first) {
+    throw new StartupError('It is empty.');
+  }
+  if (first.trimStart().startsWith('{')) {
+    return readOpenAddressesGeoJson(file);
+  }
+  const header = findCsvHeader(lines);
+  if (header) {
+    return readOpenAddressesCsv(file, header);
+  }
+  if (lines.some(isGeoNamesRow)) {
+    return readGeoNames(file);
+  }
+  throw new StartupError(
+    'It isn’t OpenAddresses CSV (with a header of LON, LAT, NUMBER and STREET), OpenAddresses GeoJSON (one Feature a line) or a GeoNames postal file (12 columns between tabs).',
+  );
+}
