@@ -1,4 +1,5 @@
 import {RADIUS_KM} from './limits';
+import type {ItemFilters} from './nearby';
 
 export function isPro(proExpiresAt: Date | string | null, now: Date): boolean {
   return proExpiresAt !== null && new Date(proExpiresAt) > now;
@@ -23,4 +24,17 @@ export function proChoiceIn(filters: TieredFilters): string | null {
     return 'Filtering by condition';
   }
   return filters.recency_hours ? 'Filtering by recency' : null;
+}
+
+/** What filters fall back to without Pro. Each only widens, so no find disappears. */
+export function withinFreeLimits<Filters extends ItemFilters>(
+  filters: Filters,
+): Filters {
+  return {
+    ...filters,
+    radius_km: Math.max(filters.radius_km, RADIUS_KM.freeMin),
+    categories: filters.categories.length > 1 ? [] : filters.categories,
+    conditions: [],
+    recency_hours: null,
+  };
 }
