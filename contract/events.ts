@@ -25,6 +25,13 @@ export const eventTypeSchema = z.enum(
 );
 export type EventType = z.output<typeof eventTypeSchema>;
 
+export const EVENT_TYPE_LABELS: Record<EventType, string> = {
+  garage_sale: 'Garage sale',
+  moving_sale: 'Moving sale',
+  clear_out: 'Street clear-out',
+  free_food: 'Free food',
+};
+
 export const CHOOSE_FOOD_KIND = 'Choose garden produce or sealed pantry food.';
 export const foodKindSchema = z.enum(
   ['garden', 'sealed_pantry'],
