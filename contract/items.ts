@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {changesTo} from './changes';
 import type {Timestamp} from './fields';
 import {latSchema, lngSchema, type Point} from './geo';
 import {TEXT_LIMITS} from './limits';
@@ -50,12 +51,7 @@ export const newItemSchema = itemFields.extend({
 });
 export type NewItem = z.output<typeof newItemSchema>;
 
-export const itemChangesSchema = itemFields
-  .partial()
-  .refine(({lat, lng}) => (lat === undefined) === (lng === undefined), {
-    path: ['lat'],
-    error: 'Change lat and lng together.',
-  });
+export const itemChangesSchema = changesTo(itemFields);
 export type ItemChanges = z.output<typeof itemChangesSchema>;
 
 /** For anyone but its owner, a home item's point is its public point. */

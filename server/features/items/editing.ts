@@ -6,6 +6,7 @@ import type {
 } from '../../../contract/items';
 import {inTransaction, type Call} from '../../context';
 import {setPhotos} from '../photos/attachments';
+import {releaseItem} from '../reservations/service';
 import {lockOwnActiveItem} from './access';
 import {deleteGoneReports} from './goneQueries';
 import {publicPlaceOf} from './place';
@@ -20,6 +21,10 @@ async function offerAs(
   type: LocationType,
 ): Promise<ChangedColumns> {
   await deleteGoneReports(tx.db, item.id);
+  if (item.reserved) {
+    // Nobody can hold a thing on the kerb.
+    await releaseItem(tx, item.id);
+  }
   return {
     expires_at: expiryAs(type, item, tx.now),
     expiry_reminded: false,

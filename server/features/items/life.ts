@@ -5,6 +5,7 @@ import {inTransaction, type Call} from '../../context';
 import {Problem} from '../../problem';
 import {setPhotos} from '../photos/attachments';
 import {requireOwnPost} from '../posts/access';
+import {onItemEnded} from '../reservations/service';
 import {lockOwnActiveItem, requireVisibleItem} from './access';
 import {getItem} from './reading';
 import {lockItem, updateItem} from './writes';
@@ -27,6 +28,7 @@ export function markTaken(call: Call, id: string): Promise<ItemDetail> {
   return inTransaction(call, async tx => {
     await lockOwnActiveItem(tx, id);
     await updateItem(tx.db, id, {status: 'taken', taken_at: tx.now});
+    await onItemEnded(tx, id, 'taken');
     return getItem(tx, id);
   });
 }
@@ -41,5 +43,6 @@ export function deleteItem(call: Call, id: string): Promise<void> {
       status: 'removed',
       cover_photo_id: await setPhotos(tx, {type: 'item', id}, []),
     });
+    await onItemEnded(tx, id, 'removed');
   });
 }

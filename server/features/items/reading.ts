@@ -3,6 +3,7 @@ import type {Point} from '../../../contract/geo';
 import type {Item, ItemDetail} from '../../../contract/items';
 import type {Call} from '../../context';
 import {timeKey, toPage} from '../../db/paging';
+import {findSharedPlace} from '../threads/addresses';
 import {requireVisibleItem} from './access';
 import {hasReportedGone} from './goneQueries';
 import {findOwnItems} from './queries';
@@ -15,7 +16,10 @@ export async function getItem(
 ): Promise<ItemDetail> {
   const item = await requireVisibleItem(call, id);
   const mine = item.owner_id === call.viewer.id;
-  const shared = null;
+  const shared =
+    !mine && item.location_type === 'home'
+      ? await findSharedPlace(call, id)
+      : null;
   return {
     ...itemView(item, {mine, now: call.now, origin, shared}),
     address_shared: Boolean(shared),

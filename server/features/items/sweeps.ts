@@ -1,5 +1,6 @@
 import {inTransaction, type Work} from '../../context';
 import {notify} from '../push/service';
+import {onItemEnded} from '../reservations/service';
 import {
   claimExpiredItems,
   claimReminders,
@@ -20,6 +21,9 @@ async function inBatches(work: Work, batch: (tx: Work) => Promise<number>) {
 export function expireItems(work: Work): Promise<void> {
   return inBatches(work, async tx => {
     const expired = await claimExpiredItems(tx);
+    for (const {id} of expired.filter(item => item.reserved)) {
+      await onItemEnded(tx, id, 'expired');
+    }
     return expired.length;
   });
 }
