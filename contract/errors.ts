@@ -1,3 +1,5 @@
+import {z} from 'zod';
+
 /** Every error that the API gives, with its HTTP status. */
 export const ERROR_STATUSES = {
   invalid: 400,
@@ -22,6 +24,12 @@ export type ErrorCode = keyof typeof ERROR_STATUSES;
 /** Maps a field's name to a sentence to show beside it. */
 export type FieldErrors = Record<string, string>;
 
-export interface ErrorBody {
-  error: {code: ErrorCode; message: string; fields?: FieldErrors};
-}
+export const errorBodySchema = z.object({
+  error: z.object({
+    // Any string, so that an app can show the refusals of a newer server.
+    code: z.custom<ErrorCode>(code => typeof code === 'string'),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+  }),
+});
+export type ErrorBody = z.output<typeof errorBodySchema>;

@@ -1,8 +1,9 @@
 import {z} from 'zod';
-import type {CommentServerFrame} from './comments';
+import type {CommentClientFrame, CommentServerFrame} from './comments';
 import type {ErrorCode} from './errors';
 import type {EventClientFrame, EventServerFrame} from './events';
 import type {NearbyClientFrame, NearbyServerFrame} from './nearby';
+import type {RequestClientFrame, RequestServerFrame} from './requests';
 import {opaqueString} from './text';
 import type {InboxServerFrame} from './threads';
 
@@ -22,7 +23,9 @@ export type ClientFrame =
   | z.input<typeof authFrameSchema>
   | {type: 'ping'}
   | NearbyClientFrame
-  | EventClientFrame;
+  | EventClientFrame
+  | RequestClientFrame
+  | CommentClientFrame;
 
 export type ServerFrame =
   | {type: 'ready'}
@@ -31,5 +34,6 @@ export type ServerFrame =
   | {type: 'me.updated'}
   | NearbyServerFrame
   | EventServerFrame
+  | RequestServerFrame
   | InboxServerFrame
   | CommentServerFrame;

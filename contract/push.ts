@@ -4,7 +4,7 @@ import {opaqueString} from './text';
 
 /** A push's `data`: the screen that a tap on it opens. */
 export const pushTargetSchema = z.object({
-  type: z.enum(['item', 'event', 'thread']),
+  type: z.enum(['item', 'event', 'thread', 'my_items']),
   id: idSchema,
 });
 export type PushTarget = z.output<typeof pushTargetSchema>;

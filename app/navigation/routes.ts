@@ -11,8 +11,6 @@ export type TabRoutes = {
 };
 
 export type StackRoutes = {
-  SignIn: undefined;
-  ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
   ItemDetail: {id: string; justPosted?: boolean};
@@ -22,7 +20,7 @@ export type StackRoutes = {
   PostEvent: {editId: string} | undefined;
   PostRequest: {editId: string} | undefined;
   RequestMatches: {id: string};
-  MyPosts: {type: PostType} | undefined;
+  MyPosts: {type?: PostType} | undefined;
 
   Comments: PostRef<'item' | 'event'>;
   Thread: {id: string};

@@ -23,8 +23,8 @@ export function assignPushToken(
 }
 
 export function findPushableSessions(db: Database, userIds: string[]) {
-  return db.rows<{id: string}>(sql`
-    select id from sessions
+  return db.rows<{id: string; user_id: string}>(sql`
+    select id, user_id from sessions
     where user_id = any(${userIds}) and push_token is not null`);
 }
 

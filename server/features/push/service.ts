@@ -20,16 +20,29 @@ export const sendPush = defineJob({
   },
 });
 
-/** Queues a push to each phone that these users are signed in on, once each. */
-export async function notify(
+/** Queues each user's push to every phone that they are signed in on, once each. */
+export async function notifyEach(
   db: Database,
-  userIds: string[],
-  composed: PushMessage,
+  pushes: {userId: string; message: PushMessage}[],
 ): Promise<void> {
-  const message = fitPush(composed);
-  const sessions = await findPushableSessions(db, userIds);
+  const messages = new Map(pushes.map(push => [push.userId, push.message]));
+  const sessions = await findPushableSessions(db, [...messages.keys()]);
   await sendPush.enqueue(
     db,
-    sessions.map(session => ({sessionId: session.id, message})),
+    sessions.flatMap(({id, user_id}) => {
+      const message = messages.get(user_id);
+      return message ? {sessionId: id, message: fitPush(message)} : [];
+    }),
+  );
+}
+
+export function notify(
+  db: Database,
+  userIds: string[],
+  message: PushMessage,
+): Promise<void> {
+  return notifyEach(
+    db,
+    userIds.map(userId => ({userId, message})),
   );
 }

@@ -1,0 +1,42 @@
+import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {ProfileSetupScreen} from '../components/profile/ProfileSetupScreen';
+import {Navigation} from '../navigation/Navigation';
+import {PushEffects} from '../notifications/PushEffects';
+import {LiveProvider} from '../providers/LiveProvider';
+import {UserStorage} from '../providers/UserStorage';
+import {useLiveFrame} from '../services/live/hooks';
+import {useAppDispatch} from '../store';
+import {QueryFallback, Screen} from '../ui';
+import {MeProvider, meQuery} from './me';
+import {dropSession} from './sessionActions';
+import {Splash} from './Splash';
+
+function FollowMe() {
+  const queryClient = useQueryClient();
+  useLiveFrame('me.updated', () => queryClient.invalidateQueries(meQuery));
+  return null;
+}
+
+export function SignedInApp({token}: {token: string}) {
+  const dispatch = useAppDispatch();
+  const query = useQuery(meQuery);
+  const me = query.data;
+  if (!me) {
+    return (
+      <Screen plain>
+        <QueryFallback query={query} skeleton={<Splash />} />
+      </Screen>
+    );
+  }
+  return (
+    <MeProvider value={me}>
+      <LiveProvider token={token} onSessionEnded={() => dispatch(dropSession)}>
+        <UserStorage key={me.id} userId={me.id}>
+          <FollowMe />
+          <PushEffects />
+          {me.display_name ? <Navigation /> : <ProfileSetupScreen />}
+        </UserStorage>
+      </LiveProvider>
+    </MeProvider>
+  );
+}

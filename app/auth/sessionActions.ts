@@ -1,0 +1,81 @@
+import {Image} from 'expo-image';
+import type {AuthProvider, SignedIn} from '../../contract/account';
+import {api} from '../services/api/client';
+import {hasCode} from '../services/api/errors';
+import {QUERY_CACHE_KEY} from '../services/storage/queryCache';
+import {UserStore} from '../services/storage/UserStore';
+import type {Thunk} from '../store';
+import {sessionEnded, sessionStarted} from '../store/session';
+import {meQuery} from './me';
+
+export const restoreSession: Thunk = async (
+  dispatch,
+  _getState,
+  {services},
+) => {
+  const token = await services.tokenStore.read().catch(() => null);
+  dispatch(token ? sessionStarted({token}) : sessionEnded());
+};
+
+export function signIn(provider: AuthProvider): Thunk {
+  return async (dispatch, _getState, {services, queryClient}) => {
+    const granted = await services.identity[provider].signIn();
+    if (granted) {
+      const {token, user} = await api.post<SignedIn>(
+        `/auth/${provider}`,
+        granted.credentials,
+      );
+      await services.tokenStore.write(token);
+      queryClient.removeQueries();
+      queryClient.setQueryData(meQuery.queryKey, user);
+      dispatch(sessionStarted({token, suggestedName: granted.name}));
+    }
+  };
+}
+
+/** Returns to Sign in. Drafts stay, for when the same user signs in again. */
+export const dropSession: Thunk = async (
+  dispatch,
+  _getState,
+  {services, queryClient},
+) => {
+  dispatch(sessionEnded());
+  queryClient.removeQueries();
+  await Promise.allSettled([
+    services.tokenStore.clear(),
+    services.storage.removeItem(QUERY_CACHE_KEY),
+  ]);
+};
+
+/** Ends the session on the server first, or this phone would go on getting its pushes. */
+function leave(
+  tellServer: () => Promise<void>,
+  provider: AuthProvider,
+  farewell: 'signOut' | 'revoke',
+): Thunk {
+  return async (dispatch, _getState, {services}) => {
+    await tellServer();
+    await dispatch(dropSession);
+    await Promise.allSettled([
+      UserStore.eraseAll(services.storage),
+      services.photoFiles.clear(),
+      services.push.clear(),
+      services.identity[provider][farewell]?.(),
+      Image.clearDiskCache(),
+    ]);
+  };
+}
+
+async function endServerSession() {
+  await api.post('/auth/sign-out').catch((error: unknown) => {
+    if (!hasCode(error, 'no_session')) {
+      throw error;
+    }
+  });
+}
+
+export const signOut = (provider: AuthProvider) =>
+  leave(endServerSession, provider, 'signOut');
+
+export const deleteAccount = (provider: AuthProvider) =>
+  leave(() => api.delete('/me'), provider, 'revoke');

@@ -1,0 +1,17 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {RADIUS_KM} from '../../contract/limits';
+import {itemFiltersSchema, type ItemFilters} from '../../contract/nearby';
+import {sessionEnded} from './session';
+
+const initialState = itemFiltersSchema.parse({radius_km: RADIUS_KM.default});
+
+export const filtersSlice = createSlice({
+  name: 'filters',
+  initialState,
+  reducers: {
+    filtersChosen: (_state, {payload}: PayloadAction<ItemFilters>) => payload,
+  },
+  extraReducers: builder => builder.addCase(sessionEnded, () => initialState),
+});
+
+export const {filtersChosen} = filtersSlice.actions;

@@ -1,0 +1,15 @@
+import {SPACE} from '../styles';
+import {Icon} from './Icon';
+import {Inline} from './Inline';
+import {Text} from './Text';
+
+export function FieldError({message}: {message?: string}) {
+  return message ? (
+    <Inline role="alert" gap={SPACE.xs}>
+      <Icon name="alert-circle" size={15} color="danger" />
+      <Text variant="detail" color="danger">
+        {message}
+      </Text>
+    </Inline>
+  ) : null;
+}

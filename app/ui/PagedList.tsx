@@ -1,0 +1,93 @@
+import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import type {UseInfiniteQueryResult} from '@tanstack/react-query';
+import {useState, type ReactNode} from 'react';
+import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
+import {SPACE, useColors} from '../styles';
+import {Button} from './Button';
+import {QueryFallback} from './QueryFallback';
+
+/** Clears the home bar and a floating button. */
+const END_CLEARANCE = 96;
+
+interface Props<Row> extends Omit<FlashListProps<Row>, 'data'> {
+  query: UseInfiniteQueryResult;
+  rows: readonly Row[];
+  empty: ReactNode;
+}
+
+function Gap() {
+  return <View style={styles.gap} />;
+}
+
+function NextPage({query}: {query: UseInfiniteQueryResult}) {
+  const colors = useColors();
+  if (query.isFetchingNextPage) {
+    return (
+      <ActivityIndicator
+        aria-label="Loading more"
+        color={colors.muted}
+        style={styles.more}
+      />
+    );
+  }
+  return query.isFetchNextPageError ? (
+    <Button
+      label="Couldn’t load more. Retry"
+      kind="plain"
+      onPress={() => query.fetchNextPage()}
+    />
+  ) : null;
+}
+
+/** A virtualised list of an infinite query, with every state and pull to refresh. */
+export function PagedList<Row>({query, rows, empty, ...list}: Props<Row>) {
+  const [pulled, setPulled] = useState(false);
+
+  async function refresh() {
+    setPulled(true);
+    await query.refetch();
+    setPulled(false);
+  }
+
+  if (!query.data) {
+    return <QueryFallback query={query} />;
+  }
+  if (rows.length === 0) {
+    return (
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.empty}>
+        {empty}
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      data={rows}
+      contentContainerStyle={styles.content}
+      ItemSeparatorComponent={Gap}
+      ListFooterComponent={<NextPage query={query} />}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      // Or a row that arrives at the top would be added out of sight.
+      maintainVisibleContentPosition={{disabled: true}}
+      refreshing={pulled && !query.isPaused}
+      onRefresh={refresh}
+      onEndReached={() =>
+        query.hasNextPage && query.fetchNextPage({cancelRefetch: false})
+      }
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.md,
+    paddingBottom: END_CLEARANCE,
+  },
+  empty: {flexGrow: 1},
+  gap: {height: SPACE.sm},
+  more: {padding: SPACE.lg},
+});

@@ -1,0 +1,6 @@
+import {defineProject} from 'vitest/config';
+
+export default defineProject({
+  resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}]},
+  test: {name: 'app', environment: 'jsdom', setupFiles: '../support/seed.ts'},
+});
