@@ -28,9 +28,9 @@ create table events (
 );
 
 create index on events (owner_id, created_at);
-create index events_by_place on events using gist (point(public_lng, public_lat))
+create index events_by_place on events (public_lat, public_lng)
   where not archived;
-create index events_by_start on events (starts_at, id) where not archived;
+create index events_by_start on events (starts_at, id, public_lat, public_lng) where not archived;
 create index events_by_end on events (ends_at) where not archived;
 
 create trigger announce after insert or delete on events

@@ -24,9 +24,9 @@ create table requests (
 );
 
 create index on requests (owner_id, created_at);
-create index requests_by_place on requests using gist (point(public_lng, public_lat))
+create index requests_by_place on requests (public_lat, public_lng)
   where status = 'open' and not deleted;
-create index requests_by_age on requests (created_at, id)
+create index requests_by_age on requests (created_at, id, public_lat, public_lng)
   where status = 'open' and not deleted;
 
 create trigger announce after insert or update or delete on requests

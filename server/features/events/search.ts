@@ -5,10 +5,10 @@ import type {EventSearch} from '../../../contract/events';
 import {idSchema} from '../../../contract/fields';
 import {LIMITS} from '../../../contract/limits';
 import type {Call} from '../../context';
-import {withinCircle} from '../../db/circle';
 import {readCursor, toPage, type RowPage} from '../../db/paging';
 import {blockedBy} from '../posts/visibility';
 import {EVENT_ROWS, type EventRow} from './queries';
+import {withinRangeOf} from './rangeSearch';
 
 const instantSchema = z.iso.datetime().transform(text => new Date(text));
 
@@ -32,7 +32,7 @@ export function findSoonestEvents(
     ${EVENT_ROWS} where events.id = any(array(
       select id from events
       where not archived and not cancelled and not hidden and not author_hidden
-        and ${condition} and ${withinCircle('events', search)}
+        and ${condition} and ${withinRangeOf('events', search)}
         ${types.length > 0 ? sql`and type = any(${types})` : empty}
         and not ${blockedBy(viewer.id, 'events')}
       order by starts_at, id limit ${limit}))

@@ -6,8 +6,8 @@ import type {
   RequestStatus,
 } from '../../../contract/requests';
 import type {Call, Work} from '../../context';
-import {withinCircle} from '../../db/circle';
 import {pageByTime} from '../../db/paging';
+import {withinRangeOf} from '../events/rangeSearch';
 import {blockedBy, type Attributed} from '../posts/visibility';
 import type {PersonColumns} from '../users/views';
 
@@ -62,7 +62,7 @@ export function findOpenRequests(
   return db.rows<RequestRow>(sql`
     ${REQUEST_ROWS}
     where status = 'open' and not deleted and not requests.hidden and not author_hidden
-      and ${condition} and ${withinCircle('requests', circle)}
+      and ${condition} and ${withinRangeOf('requests', circle)}
       and not ${blockedBy(viewer.id, 'requests')}
     ${newestFirst(cursor)}`);
 }
