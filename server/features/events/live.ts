@@ -6,7 +6,6 @@ export const followEvents = postFeed({
   table: 'events',
   find: findEvents,
   view: eventView,
-  subscribed: {type: 'events.subscribed'},
   created: event => ({type: 'event.created', event}),
   updated: event => ({type: 'event.updated', event}),
 });

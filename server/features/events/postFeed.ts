@@ -25,7 +25,6 @@ interface PostFeed<Row, Post> {
   table: 'events' | 'requests';
   find(work: Work, ids: string[]): Promise<Row[]>;
   view(row: Row, viewpoint: {mine: boolean; now: Date}): Post;
-  subscribed: ServerFrame;
   created(post: Post): ServerFrame;
   updated(post: Post | RemovedPost): ServerFrame;
 }
@@ -84,7 +83,7 @@ export function postFeed<Row extends Attributed & {withdrawn: boolean}, Post>(
         const caller = {viewer: connection.viewer, now: live.clock.now()};
         requireTierFor(caller, {radius_km: circle.radius});
         circles.set(connection, circle);
-        connection.send(feed.subscribed);
+        connection.send({type: `${feed.table}.subscribed`});
       },
     };
   };

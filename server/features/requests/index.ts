@@ -1,4 +1,5 @@
 import type {Feature} from '../feature';
+import {followRequests} from './live';
 import {routes} from './routes';
 
-export const requests: Feature = {routes};
+export const requests: Feature = {routes, live: followRequests};

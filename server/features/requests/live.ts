@@ -1,0 +1,11 @@
+import {postFeed} from '../events/postFeed';
+import {findRequests} from './queries';
+import {requestView} from './views';
+
+export const followRequests = postFeed({
+  table: 'requests',
+  find: findRequests,
+  view: requestView,
+  created: request => ({type: 'request.created', request}),
+  updated: request => ({type: 'request.updated', request}),
+});
