@@ -1,6 +1,15 @@
-import {METRES_PER_DEGREE, toRadians, type Circle} from './geo';
+import {z} from 'zod';
+import {queryNumber} from './fields';
+import {
+  latSchema,
+  lngSchema,
+  METRES_PER_DEGREE,
+  toRadians,
+  type Circle,
+  type Point,
+} from './geo';
 
-/** A box of degrees, edges included, that doesn't cross longitude 180. */
+/** A box of degrees, edges included. It crosses longitude 180 if `west` is above `east`. */
 export interface Bounds {
   south: number;
   west: number;
@@ -30,3 +39,53 @@ export function boundsAround({lat, lng, radius_km}: Circle): Bounds[] {
     }))
     .filter(({west, east}) => west <= east);
 }
+
+export function contains(bounds: Bounds, {lat, lng}: Point): boolean {
+  const {south, west, north, east} = bounds;
+  return (
+    lat >= south &&
+    lat <= north &&
+    (west <= east ? lng >= west && lng <= east : lng >= west || lng <= east)
+  );
+}
+
+/** The parts of a circle's boxes that lie within `bounds`. */
+export function overlap(boxes: Bounds[], bounds: Bounds): Bounds[] {
+  const sides =
+    bounds.west <= bounds.east
+      ? [bounds]
+      : [
+          {...bounds, east: 180},
+          {...bounds, west: -180},
+        ];
+  return sides
+    .flatMap(side =>
+      boxes.map(box => ({
+        south: Math.max(box.south, side.south),
+        west: Math.max(box.west, side.west),
+        north: Math.min(box.north, side.north),
+        east: Math.min(box.east, side.east),
+      })),
+    )
+    .filter(({south, west, north, east}) => south <= north && west <= east);
+}
+
+export function boundsToQuery({south, west, north, east}: Bounds): string {
+  return [south, west, north, east].join();
+}
+
+const BOUNDS_FORM = 'Give bounds as south,west,north,east.';
+const [latitude, longitude] = [queryNumber(latSchema), queryNumber(lngSchema)];
+
+export const boundsQuerySchema = z
+  .preprocess(
+    value => (typeof value === 'string' ? value.split(',') : value),
+    z.tuple([latitude, longitude, latitude, longitude], BOUNDS_FORM),
+  )
+  .transform(([south, west, north, east]): Bounds => ({
+    south,
+    west,
+    north,
+    east,
+  }))
+  .refine(({south, north}) => south <= north, BOUNDS_FORM);

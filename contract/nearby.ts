@@ -1,24 +1,73 @@
 import {z} from 'zod';
-import {setOf} from './fields';
-import {latSchema, lngSchema, radiusKmSchema} from './geo';
+import {boundsQuerySchema} from './bounds';
+import {
+  idSchema,
+  pageQuerySchema,
+  queryList,
+  queryNumber,
+  setOf,
+  type Page,
+  type Timestamp,
+} from './fields';
+import {circleQuerySchema, latSchema, lngSchema, radiusKmSchema} from './geo';
 import {conditionSchema, type Item} from './items';
 import {TEXT_LIMITS} from './limits';
+import type {Markers, Placement} from './markers';
 import {categorySchema} from './posts';
 import {typedText} from './text';
 
 export const RECENCY_HOURS = [1, 24, 168] as const;
+
+const recencySchema = z.literal(
+  RECENCY_HOURS,
+  'Recency is 1, 24 or 168 hours.',
+);
+const keywordsSchema = typedText('search', TEXT_LIMITS.keywords).default('');
 
 /** What the Filters sheet sets, and a saved filter stores. */
 export const itemFiltersSchema = z.object({
   radius_km: radiusKmSchema,
   categories: setOf(categorySchema).default([]),
   conditions: setOf(conditionSchema).default([]),
-  recency_hours: z
-    .literal(RECENCY_HOURS, 'Recency is 1, 24 or 168 hours.')
-    .nullable()
-    .default(null),
+  recency_hours: recencySchema.nullable().default(null),
 });
 export type ItemFilters = z.output<typeof itemFiltersSchema>;
+
+/** The query of `GET /items/map`. */
+export const itemSearchSchema = circleQuerySchema.extend({
+  categories: queryList(categorySchema).default([]),
+  conditions: queryList(conditionSchema).default([]),
+  recency_hours: queryNumber(recencySchema).nullable().default(null),
+  q: keywordsSchema,
+  /** Narrows the circle to a viewport, a cluster's cell or one spot. */
+  bounds: boundsQuerySchema.optional(),
+});
+export type ItemSearch = z.output<typeof itemSearchSchema>;
+
+/** The query of `GET /items`. */
+export const itemListQuerySchema = itemSearchSchema.extend({
+  ...pageQuerySchema.shape,
+  sort: z
+    .enum(['nearest', 'newest'], 'Sort by nearest or newest.')
+    .default('nearest'),
+});
+export type ItemListQuery = z.output<typeof itemListQuerySchema>;
+export type ItemSort = ItemListQuery['sort'];
+
+/** Changes to items are numbered in commit order. An answer holds those up to this. */
+interface Revised {
+  revision: number;
+}
+
+export type ItemPage = Page<'items', Item> & Revised;
+
+export interface ItemMap extends Markers, Revised {
+  total: number;
+  /** Of the `MapGrid` that the clusters are cells of. */
+  level: number;
+  /** Items that had expired by this time aren't counted. */
+  as_of: Timestamp;
+}
 
 export const subscribeFrameSchema = itemFiltersSchema
   .omit({radius_km: true})
@@ -27,12 +76,29 @@ export const subscribeFrameSchema = itemFiltersSchema
     lat: latSchema,
     lng: lngSchema,
     radius: radiusKmSchema,
-    q: typedText('search', TEXT_LIMITS.keywords).default(''),
+    q: keywordsSchema,
   });
 
-export type NearbyClientFrame = z.input<typeof subscribeFrameSchema>;
+export const watchFrameSchema = z.object({
+  type: z.literal('item.watch'),
+  id: idSchema.nullable(),
+});
+
+export type NearbyClientFrame =
+  z.input<typeof subscribeFrameSchema> | z.input<typeof watchFrameSchema>;
+
+/** `from` and `to` are null where the item wasn't, or isn't, a result of the subscription. */
+export interface ItemMove extends Revised {
+  from: Placement | null;
+  to: Placement | null;
+}
+
+export type ItemFrame =
+  | ({type: 'item.created'; item: Item} & ItemMove)
+  | ({
+      type: 'item.updated';
+      item: Item | {id: string; status: 'removed'};
+    } & ItemMove);
 
 export type NearbyServerFrame =
-  | {type: 'subscribed'}
-  | {type: 'item.created'; item: Item}
-  | {type: 'item.updated'; item: Item | {id: string; status: 'removed'}};
+  ({type: 'subscribed'} & Revised) | {type: 'item.watching'} | ItemFrame;

@@ -2,6 +2,8 @@ import pluralize from 'pluralize';
 import removeAccents from 'remove-accents';
 
 const LONGEST_WORD = 60;
+/** Room for a whole title and description with singulars, yet it fits a NOTIFY twice. */
+const LONGEST_WORD_LIST = 1100;
 const APOSTROPHES = /['’‘‛ʼ`´′＇]/g;
 const WORDS = new RegExp(`[\\p{L}\\p{N}]{1,${LONGEST_WORD}}|[%\\p{So}]`, 'gu');
 
@@ -16,7 +18,8 @@ export function plainWords(text: string): string[] {
   const plain = removeAccents(text.replace(APOSTROPHES, ''))
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/\p{M}/gu, '');
+    .replace(/\p{M}/gu, '')
+    .normalize('NFC');
   return plain.match(WORDS) ?? [];
 }
 
@@ -30,5 +33,6 @@ export function searchTerms(keywords: string): SearchTerm[] {
 /** What a post can be found by: each of its words, and each one's singular. */
 export function searchWords(text: string): string[] {
   const forms = searchTerms(text).flatMap(term => [term.prefix, term.singular]);
-  return [...new Set(forms)];
+  let room = LONGEST_WORD_LIST;
+  return [...new Set(forms)].filter(word => (room -= word.length + 1) >= 0);
 }

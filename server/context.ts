@@ -1,11 +1,13 @@
 import type {Logger} from 'pino';
 import type {Database} from './db/database';
 import type {Adapters} from './ports';
+import type {ChangeFeed} from './realtime/changeFeed';
 import type {Settings} from './settings';
 
 /** What a server process hands to each of its features. */
 export interface Context extends Adapters {
   db: Database;
+  changes: ChangeFeed;
   log: Logger;
   settings: Settings;
 }

@@ -11,6 +11,7 @@ import type {Route} from './http/route';
 import {startQueue} from './jobs/queue';
 import {startSweeper} from './jobs/sweeper';
 import type {Adapters} from './ports';
+import {ChangeFeed} from './realtime/changeFeed';
 import {startLiveServer} from './realtime/liveServer';
 import {StartupError, type Settings} from './settings';
 
@@ -38,7 +39,9 @@ export async function createServer(
   const {settings, adapters, log, extraRoutes = []} = options;
   await migrate(settings.DATABASE_URL);
   const pool = createPool(settings.DATABASE_URL, log);
-  const context = {...adapters, db: createDatabase(pool), log, settings};
+  const db = createDatabase(pool);
+  const changes = new ChangeFeed(settings.DATABASE_URL, log);
+  const context = {...adapters, db, changes, log, settings};
 
   const routes = features.flatMap(feature => feature.routes);
   const http = createHttpServer(

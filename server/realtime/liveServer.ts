@@ -3,14 +3,12 @@ import {WebSocketServer, type WebSocket} from 'ws';
 import {LIMITS} from '../../contract/limits';
 import {HEARTBEAT_MS, LIVE_PATH} from '../../contract/live';
 import type {Context} from '../context';
-import {ChangeFeed} from './changeFeed';
 import {Connections} from './connections';
 import {converse, type FrameHandlers} from './conversation';
 
 const SERVICE_RESTART = 1012;
 
 export interface LiveContext extends Context {
-  changes: ChangeFeed;
   connections: Connections;
 }
 
@@ -47,13 +45,13 @@ export async function startLiveServer(
   // An app refetches whenever it reconnects, which mends any gap.
   const closeAll = () =>
     sockets.clients.forEach(socket => socket.close(SERVICE_RESTART));
-  const {settings, log} = context;
-  const changes = new ChangeFeed(settings.DATABASE_URL, log, closeAll);
+  const {changes} = context;
+  changes.onGap(closeAll);
   const connections = new Connections();
 
   const handlers = new Map(
     features.flatMap(start =>
-      Object.entries(start({...context, changes, connections}) ?? {}),
+      Object.entries(start({...context, connections}) ?? {}),
     ),
   ).set('ping', connection => connection.send({type: 'pong'}));
 

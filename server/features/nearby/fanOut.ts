@@ -1,0 +1,90 @@
+import type {ItemFrame, ItemMove} from '../../../contract/nearby';
+import type {Change} from '../../realtime/changeFeed';
+import {encodeFrame, type Connection} from '../../realtime/connection';
+import type {LiveContext} from '../../realtime/liveServer';
+import type {ItemRow} from '../items/queries';
+import {itemView, type ItemViewpoint} from '../items/views';
+import {hasBlocked} from '../posts/visibility';
+import {placementOf, toListing, type Listing, type ListingRow} from './listing';
+import {subscriptionsOf, watchesOf} from './subscriptions';
+
+function frameView(
+  change: Change<ListingRow>,
+  row: ItemRow | undefined,
+  viewpoint: ItemViewpoint,
+  move: ItemMove,
+): ItemFrame {
+  if (!row || row.withdrawn) {
+    const item = {id: change.row.id, status: 'removed'} as const;
+    return {type: 'item.updated', item, ...move};
+  }
+  const type = change.before ? 'item.updated' : 'item.created';
+  return {type, item: itemView(row, viewpoint), ...move};
+}
+
+/**
+ * Sends one change to the sockets whose results it touches, to those with the item
+ * open, and to its owner's. `row` is the item as it is now, if it still exists.
+ */
+export function fanOut(
+  live: LiveContext,
+  change: Change<ListingRow>,
+  row: ItemRow | undefined,
+): void {
+  const now = live.clock.now();
+  const time = now.getTime();
+  const {id, owner_id: ownerId} = change.row;
+  const before = change.before?.listed ? toListing(change.before) : null;
+  const after = change.after?.listed ? toListing(change.after) : null;
+  const frames = new Map<string, Buffer>();
+  const told = new Set<Connection>();
+
+  function tell(
+    connection: Connection,
+    from: Listing | null,
+    to: Listing | null,
+  ) {
+    const {viewer} = connection;
+    if (told.has(connection) || hasBlocked(viewer, row ?? change.row)) {
+      return;
+    }
+    const mine = viewer.id === ownerId;
+    const kind = `${mine} ${!from} ${!to}`;
+    const frame =
+      frames.get(kind) ??
+      encodeFrame(
+        frameView(
+          change,
+          row,
+          {mine, now},
+          {
+            revision: change.revision,
+            from: from && placementOf(from),
+            to: to && placementOf(to),
+          },
+        ),
+      );
+    frames.set(kind, frame);
+    told.add(connection);
+    connection.sendEncoded(frame);
+  }
+
+  subscriptionsOf(live).forEach((subscription, connection) => {
+    const {viewer} = connection;
+    const matcher = subscription.matcherFor(viewer, now);
+    const from =
+      before && matcher.matches(before, viewer, time) ? before : null;
+    const to = after && matcher.matches(after, viewer, time) ? after : null;
+    if (from || to) {
+      tell(connection, from, to);
+    }
+  });
+  watchesOf(live).forEach((watchedId, connection) => {
+    if (watchedId === id) {
+      tell(connection, null, null);
+    }
+  });
+  for (const connection of live.connections.ofUser(ownerId)) {
+    tell(connection, null, null);
+  }
+}

@@ -1,0 +1,90 @@
+import {z} from 'zod';
+import {idSchema} from '../../../contract/fields';
+import {EARTH_RADIUS_M} from '../../../contract/geo';
+import {LIMITS} from '../../../contract/limits';
+import type {ItemListQuery, ItemPage} from '../../../contract/nearby';
+import type {Call} from '../../context';
+import {readCursor, toPage} from '../../db/paging';
+import {chordBetween, toVector, type Listing} from './listing';
+import {runSearch, withItems, type TileResults} from './search';
+
+/** How far past the last page the search for the nearest looks first. It then doubles. */
+const FIRST_STEP_KM = 1;
+
+/** A place in a list: by rank, lowest first, and then by id. */
+interface Position {
+  rank: number;
+  id: string;
+}
+
+type Ranking = (listing: Listing) => number;
+
+function rankingFor(query: ItemListQuery): Ranking {
+  const origin = toVector(query);
+  return query.sort === 'nearest'
+    ? listing => chordBetween(origin, listing)
+    : listing => -listing.createdAt;
+}
+
+function startOf({sort, cursor}: ItemListQuery): Position {
+  const schema = z.object({
+    sort: z.literal(sort),
+    rank: z.number(),
+    id: idSchema,
+  });
+  return cursor ? readCursor(schema, cursor) : {rank: -Infinity, id: ''};
+}
+
+function follows(rank: number, id: string, other: Position) {
+  return rank > other.rank || (rank === other.rank && id > other.id);
+}
+
+/** One more than a page, in order, without sorting all the rest. */
+function firstAfter(start: Position, byTile: TileResults[], rankOf: Ranking) {
+  const first: (Position & {listing: Listing})[] = [];
+  for (const {listings} of byTile) {
+    for (const listing of listings) {
+      const {id} = listing;
+      const rank = rankOf(listing);
+      const last = first[LIMITS.pageSize];
+      if (follows(rank, id, start) && !(last && follows(rank, id, last))) {
+        const ahead = first.findLastIndex(other => follows(rank, id, other));
+        first.splice(ahead + 1, 0, {rank, id, listing});
+        first.length = Math.min(first.length, LIMITS.pageSize + 1);
+      }
+    }
+  }
+  return first;
+}
+
+async function findPage(call: Call, query: ItemListQuery) {
+  const start = startOf(query);
+  const rankOf = rankingFor(query);
+  const passedKm =
+    query.sort === 'nearest'
+      ? (Math.max(0, start.rank) * EARTH_RADIUS_M) / 1000
+      : query.radius_km;
+  for (let stepKm = FIRST_STEP_KM; ; stepKm *= 2) {
+    const radius_km = Math.min(query.radius_km, passedKm + stepKm);
+    const {byTile, revision} = await runSearch(call, {...query, radius_km});
+    const first = firstAfter(start, byTile, rankOf);
+    if (first.length > LIMITS.pageSize || radius_km === query.radius_km) {
+      const page = toPage(first, ({rank, id}) => ({
+        sort: query.sort,
+        rank,
+        id,
+      }));
+      return {...page, revision};
+    }
+  }
+}
+
+export async function listItems(
+  call: Call,
+  query: ItemListQuery,
+): Promise<ItemPage> {
+  const {rows, next_cursor, revision} = await findPage(call, query);
+  const listings = rows.map(({listing}) => listing);
+  const found = await withItems(call, listings, query);
+  return {items: found.map(({item}) => item), next_cursor, revision};
+}

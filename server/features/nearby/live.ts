@@ -1,0 +1,34 @@
+import {uniq} from 'es-toolkit';
+import {subscribeFrameSchema, watchFrameSchema} from '../../../contract/nearby';
+import {parse} from '../../parse';
+import type {LiveFeature} from '../../realtime/liveServer';
+import {requireTierFor} from '../billing/tierGuard';
+import {fanOut} from './fanOut';
+import {itemCacheOf} from './itemCache';
+import type {ListingRow} from './listing';
+import {Subscription, subscriptionsOf, watchesOf} from './subscriptions';
+
+export const followItems: LiveFeature = live => {
+  live.changes.on<ListingRow>('items', async changes => {
+    const ids = uniq(changes.map(({row}) => row.id));
+    const rows = await itemCacheOf(live).read(ids);
+    for (const change of changes) {
+      fanOut(live, change, rows.get(change.row.id));
+    }
+  });
+
+  return {
+    subscribe(connection, frame) {
+      const {radius, ...rest} = parse(subscribeFrameSchema, frame);
+      const search = {...rest, radius_km: radius};
+      const caller = {viewer: connection.viewer, now: live.clock.now()};
+      requireTierFor(caller, search);
+      subscriptionsOf(live).set(connection, new Subscription(search));
+      connection.send({type: 'subscribed', revision: live.changes.revision});
+    },
+    'item.watch'(connection, frame) {
+      watchesOf(live).set(connection, parse(watchFrameSchema, frame).id);
+      connection.send({type: 'item.watching'});
+    },
+  };
+};
