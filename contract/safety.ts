@@ -23,6 +23,11 @@ export const newReportSchema = safetyTargetSchema
   );
 export type NewReport = z.output<typeof newReportSchema>;
 
+export interface Report extends NewReport {
+  id: string;
+  created_at: Timestamp;
+}
+
 export interface Block {
   id: string;
   person: Person | null;

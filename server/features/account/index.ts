@@ -1,3 +1,12 @@
+import {route} from '../../http/route';
 import type {Feature} from '../feature';
+import {deleteAccount, revokeSignIn} from './deletion';
+import {getImpact} from './impact';
 
-export const account: Feature = {routes: []};
+export const account: Feature = {
+  routes: [
+    route('get', '/me/impact', getImpact),
+    route('delete', '/me', deleteAccount),
+  ],
+  jobs: [revokeSignIn],
+};

@@ -1,0 +1,83 @@
+import sql, {type Sql} from 'sql-template-tag';
+import type {PostRef} from '../../../contract/posts';
+import type {NewReport} from '../../../contract/safety';
+import type {Call} from '../../context';
+import {pageByTime} from '../../db/paging';
+import type {PersonColumns} from '../users/views';
+import type {Author} from './authors';
+
+export interface ReportRow extends NewReport {
+  id: string;
+  created_at: Date;
+}
+
+export interface BlockRow extends PersonColumns {
+  id: string;
+  post_id: string | null;
+  post_title: string | null;
+  created_at: Date;
+}
+
+/** The other person in one of the viewer's threads, and its post. */
+export function findCounterpart({db, viewer}: Call, threadId: string) {
+  return db.first<PostRef & {counterpart_id: string | null}>(sql`
+    select counterpart_id, parent_type as type, parent_id as id
+    from thread_sides where id = ${threadId} and user_id = ${viewer.id}`);
+}
+
+/** The viewer's threads that a block of this author would hide. */
+export function findThreadsWith(
+  {db, viewer}: Call,
+  {userId, anonymousOn}: Author,
+) {
+  return db.rows<{id: string}>(sql`
+    select side.id from thread_sides side join posts on posts.id = parent_id
+    where user_id = ${viewer.id} and counterpart_id = ${userId}
+      and case when owns_post then counterpart_id else persona_id end = ${anonymousOn ?? userId}`);
+}
+
+export function saveReport(
+  {db, viewer, now}: Call,
+  report: NewReport,
+  authorId: string | null,
+) {
+  const {target_type, target_id, reason} = report;
+  return db.one<ReportRow>(sql`
+    insert into reports (reporter_id, target_type, target_id, author_id, reason, created_at)
+    values (${viewer.id}, ${target_type}, ${target_id}, ${authorId}, ${reason}, ${now})
+    on conflict (reporter_id, target_id) do update set reason = reports.reason
+    returning *`);
+}
+
+function selectBlocks(source: Sql) {
+  return sql`
+    select block.id, block.post_id, block.created_at, display_name, avatar_photo_id,
+      (select title from posts where posts.id = post_id and not withdrawn) as post_title
+    from ${source} block join users on users.id = blocked_id`;
+}
+
+export function saveBlock(
+  {db, viewer, now}: Call,
+  {userId, anonymousOn}: Author,
+) {
+  return db.one<BlockRow>(sql`
+    with saved as (
+      insert into blocks (blocker_id, blocked_id, post_id, created_at)
+      values (${viewer.id}, ${userId}, ${anonymousOn}, ${now})
+      on conflict (blocker_id, persona_id) do update set created_at = blocks.created_at
+      returning *
+    ) ${selectBlocks(sql`saved`)}`);
+}
+
+export function findBlocksPage({db, viewer}: Call, cursor?: string) {
+  const order = {time: sql`block.created_at`, id: sql`block.id`};
+  return db.rows<BlockRow>(sql`
+    ${selectBlocks(sql`blocks`)}
+    where blocker_id = ${viewer.id} ${pageByTime(order, 'desc', cursor)}`);
+}
+
+export function deleteBlock({db, viewer}: Call, id: string) {
+  return db.run(
+    sql`delete from blocks where id = ${id} and blocker_id = ${viewer.id}`,
+  );
+}

@@ -1,0 +1,16 @@
+import type {NewReport} from '../../../contract/safety';
+import type {Call} from '../../context';
+import {reportGone} from '../items/freshness';
+import {requireAuthor} from './authors';
+import {saveReport} from './queries';
+import {reportView} from './views';
+
+/** Once per person and record: a repeat answers with the first report. */
+export async function report(call: Call, input: NewReport): Promise<NewReport> {
+  if (input.reason === 'already_gone') {
+    await reportGone(call, input.target_id);
+    return input;
+  }
+  const {userId} = await requireAuthor(call, input);
+  return reportView(await saveReport(call, input, userId));
+}
