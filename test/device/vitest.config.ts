@@ -1,0 +1,10 @@
+import {defineProject} from 'vitest/config';
+
+export default defineProject({
+  test: {
+    name: 'device',
+    mockReset: true,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
