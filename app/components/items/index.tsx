@@ -1,3 +1,4 @@
 import type {AppFeature} from '../../navigation/feature';
+import {ItemEffects} from './ItemEffects';
 
-export const items: AppFeature = {};
+export const items: AppFeature = {Effects: ItemEffects};

@@ -1,0 +1,29 @@
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
+import type {Item} from '../../../contract/items';
+import {SHADOW, SPACE} from '../../styles';
+import {Card} from '../../ui';
+import {ItemSummary} from './ItemSummary';
+import {useOpenItem} from './useOpenItem';
+
+interface Props {
+  item: Item;
+  variant?: 'list' | 'map';
+}
+
+export const ItemCard = memo(({item, variant = 'list'}: Props) => {
+  const openItem = useOpenItem();
+  const overMap = variant === 'map';
+  return (
+    <Card
+      style={[styles.card, overMap && styles.floating]}
+      onPress={() => openItem(item)}>
+      <ItemSummary item={item} compact={overMap} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {padding: SPACE.sm},
+  floating: {boxShadow: SHADOW.floating},
+});

@@ -1,0 +1,68 @@
+import {useState, useSyncExternalStore} from 'react';
+import {View} from 'react-native';
+import type {Item} from '../../../contract/items';
+import {ESTIMATED_KG} from '../../../contract/reuse';
+import {createCell} from '../../services/cell';
+import {makeStyles, RADIUS, SPACE} from '../../styles';
+import {Button, Picture, Sheet, Text, Thumbnail, CATEGORIES} from '../../ui';
+
+/** The item that was just marked taken, on whichever screen. */
+export const justRehomed = createCell<Item | null>(null);
+
+function Thanks({item}: {item: Item}) {
+  const styles = useStyles();
+  const [visible, setVisible] = useState(true);
+  const close = () => setVisible(false);
+  return (
+    <Sheet
+      visible={visible}
+      title="Rehomed. Thank you!"
+      footer={<Button label="Done" onPress={close} />}
+      onClose={close}
+      onHidden={() => justRehomed.set(null)}>
+      <View style={styles.panel}>
+        <View style={styles.pictures}>
+          <Picture name="globe" size={120} />
+          <View style={styles.photo}>
+            <Thumbnail
+              url={item.photos[0]?.thumb_url}
+              icon={CATEGORIES[item.category].icon}
+              size={52}
+              round
+            />
+          </View>
+        </View>
+        <Text variant="title" color="green" centred>
+          One less thing in landfill
+        </Text>
+        <Text color="green" centred>
+          {`That’s about ${ESTIMATED_KG[item.category]} kg kept in use (estimate).`}
+        </Text>
+      </View>
+    </Sheet>
+  );
+}
+
+export function RehomedSheet() {
+  const item = useSyncExternalStore(justRehomed.subscribe, justRehomed.get);
+  return item && <Thanks key={item.id} item={item} />;
+}
+
+const useStyles = makeStyles(colors => ({
+  panel: {
+    alignItems: 'center',
+    gap: SPACE.xs,
+    padding: SPACE.xl,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.greenTint,
+  },
+  pictures: {marginBottom: SPACE.md},
+  photo: {
+    position: 'absolute',
+    right: -SPACE.lg,
+    bottom: -SPACE.xs,
+    padding: 3,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
+  },
+}));
