@@ -13,6 +13,8 @@ interface Props extends Omit<TouchableProps, 'children'> {
   selected?: boolean;
   kind?: ControlKind;
   tone?: Tone;
+  /** For chips that stretch to share one row. */
+  snug?: boolean;
 }
 
 /** A slim pill inside a full-height target, so rows of chips need no gap. */
@@ -23,19 +25,22 @@ export function Chip({
   selected,
   kind = selected ? 'solid' : 'outline',
   tone = 'action',
+  snug,
   style,
   ...props
 }: Props) {
   const {surface, ink} = useControlLook(kind, tone);
+  // A border takes the odd point, so that choosing a chip moves no other.
+  const paddingHorizontal =
+    (snug ? SPACE.xs : SPACE.md) + (kind === 'outline' ? 0 : 1);
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
       {...props}
       style={[styles.target, style]}>
-      <View
-        style={[styles.pill, kind === 'outline' && styles.bordered, surface]}>
-        {icon && <Icon name={icon} size={15} color={ink} />}
+      <View style={[styles.pill, {paddingHorizontal}, surface]}>
+        {icon && <Icon name={icon} size={snug ? 13 : 15} color={ink} />}
         <Text variant="label" color={ink} numberOfLines={1}>
           {label}
         </Text>
@@ -51,11 +56,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 5,
+    gap: SPACE.xs,
     minHeight: 36,
     paddingHorizontal: SPACE.md + 1,
     borderRadius: RADIUS.pill,
   },
-  // The border takes the odd point, so choosing a chip moves no other.
-  bordered: {paddingHorizontal: SPACE.md},
 });
