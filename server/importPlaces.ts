@@ -33,7 +33,7 @@ await runCommand(async () => {
     console.error,
   ).catch((error: Error) => {
     throw new StartupError(
-      `Couldn’t import ${file}. ${causeOf(error)}\nNothing was changed.`,
+      `Nothing was imported from ${file}. ${causeOf(error)}`,
     );
   });
   console.log(describeImport(report));

@@ -4,7 +4,12 @@ import {range} from 'es-toolkit';
 import sql from 'sql-template-tag';
 import {beforeEach, expect, test} from 'vitest';
 import {describeImport} from '../../server/features/places/import/report';
-import {addressCsv, loadPlaces, withFile} from '../support/addresses';
+import {
+  addressCsv,
+  geoNamesRow,
+  loadPlaces,
+  withFile,
+} from '../support/addresses';
 import {serverPerFile} from '../support/serverPerFile';
 
 const {server, db} = await serverPerFile();
@@ -15,7 +20,7 @@ beforeEach(async () => {
 });
 
 function stored() {
-  return db.rows(sql`
+  return db.rows<{house: string}>(sql`
     select house, name, suburb, addresses.lat, addresses.lng
     from addresses join streets on id = street_id order by house, addresses.lat`);
 }
@@ -59,6 +64,33 @@ test.each(
 )('it reads %s', async (_form, contents) => {
   expect(await load(contents)).toMatchObject({read: 1, loaded: 1});
   expect(await stored()).toEqual([CAFE_LANE]);
+});
+
+test('a spreadsheet’s number formats are undone, and other numbers kept', async () => {
+  const numbers = ['7.0', '"14,824"', '2.000', '12 1/2', '12.5'];
+  await load(HEADER + numbers.map(n => `144,-37,${n},Elm Rd\n`).join(''));
+  expect((await stored()).map(({house}) => house)).toEqual([
+    '12 1/2',
+    '12.5',
+    '14824',
+    '2000',
+    '7',
+  ]);
+});
+
+const TARN = geoNamesRow({suburb: 'Tarn', lat: -37.25, lng: 144.5});
+
+test.each(
+  Object.entries({
+    'as published': TARN,
+    'with semicolons': TARN.replaceAll('\t', ';').replaceAll('.', ','),
+    quoted: TARN.replace(/[^\t\n]+/g, '"$&"'),
+  }),
+)('it reads GeoNames %s', async (_form, contents) => {
+  await load(contents);
+  expect(
+    await db.rows(sql`select name, region, lat, lng from suburbs`),
+  ).toEqual([{name: 'Tarn', region: 'VIC', lat: -37.25, lng: 144.5}]);
 });
 
 test('it counts what it skipped, and says why and where', async () => {
@@ -123,6 +155,6 @@ test('the command needs only DATABASE_URL, and a failure exits with its cause', 
   );
   expect(missing.code).toBe(1);
   expect(missing.stderr).toContain(
-    'Couldn’t import nowhere.csv. There is no such file.\nNothing was changed.',
+    'Nothing was imported from nowhere.csv. There is no such file.',
   );
 });

@@ -45,7 +45,12 @@ function clean(value = '') {
 
 /** No coordinate reaches 1,000, so a comma can only be the decimal mark. */
 function degrees(text: string) {
-  return Number(text.replace(',', '.').replace('−', '-'));
+  return Number(text.normalize('NFKC').replace(',', '.').replace('−', '-'));
+}
+
+/** Undoes a spreadsheet's number format: "3182.0", "14,824". */
+function unformatted(text: string) {
+  return text.replace(/^(\d+?)(?:[,. ](\d{3}))?(?:[.,]0+)?$/, '$1$2');
 }
 
 function readPoint(row: SourceRow): Point | SkipReason {
@@ -79,6 +84,8 @@ export function toEntry(row: SourceRow): Entry | SkipReason {
     return point;
   }
   const texts = mapValues(BLANK_TEXTS, (_, field) => clean(row[field]));
+  texts.number = unformatted(texts.number);
+  texts.postcode = unformatted(texts.postcode);
   const estimated = row.estimated ?? false;
   return findFault(row.kind, texts) ?? {...texts, ...point, estimated};
 }

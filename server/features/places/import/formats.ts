@@ -1,6 +1,6 @@
 import {StartupError} from '../../../settings';
 import type {Outcome} from './entries';
-import {isGeoNamesRow, readGeoNames} from './geoNames';
+import {findGeoNamesLayout, readGeoNames} from './geoNames';
 import {findCsvHeader, readOpenAddressesCsv} from './openAddressesCsv';
 import {readOpenAddressesGeoJson} from './openAddressesGeoJson';
 import {readText} from './textFile';
@@ -28,8 +28,9 @@ export async function openPlacesFile(
   if (header) {
     return readOpenAddressesCsv(file, header);
   }
-  if (lines.some(isGeoNamesRow)) {
-    return readGeoNames(file);
+  const layout = findGeoNamesLayout(lines);
+  if (layout) {
+    return readGeoNames(file, layout);
   }
   throw new StartupError(
     'It isn’t OpenAddresses CSV (with a header of LON, LAT, NUMBER and STREET), OpenAddresses GeoJSON (one Feature a line) or a GeoNames postal file (12 columns between tabs).',
