@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {idSchema, setOf, type Page, type Timestamp} from './fields';
+import {idSchema, type Page, type Timestamp} from './fields';
 import {TEXT_LIMITS} from './limits';
 import type {Person, PostRef} from './posts';
 import {typedText} from './text';
@@ -24,17 +24,16 @@ export interface Comment {
   created_at: Timestamp;
 }
 
-export type CommentPage = Page<'comments', Comment> & {total: number};
+export type CommentPage = Page<'comments', Comment> & {
+  total: number;
+  /** An `open` post still takes comments. */
+  post: {title: string; open: boolean; mine: boolean; anonymous: boolean};
+};
 
-export const MOST_WATCHED_POSTS = 20;
-
-/** Names the posts whose comments are on screen. It replaces the last. */
+/** Names the post whose comments are on screen. It replaces the last. */
 export const watchCommentsFrameSchema = z.object({
   type: z.literal('comments.watch'),
-  post_ids: setOf(idSchema).max(
-    MOST_WATCHED_POSTS,
-    `Watch up to ${MOST_WATCHED_POSTS} posts.`,
-  ),
+  post_id: idSchema,
 });
 
 export type CommentClientFrame = z.input<typeof watchCommentsFrameSchema>;

@@ -7,6 +7,8 @@ import {beginWork, type Viewer} from '../../context';
 import {parse} from '../../parse';
 import type {FrameHandlers} from '../../realtime/conversation';
 import type {LiveContext} from '../../realtime/liveServer';
+import {findItems} from '../items/queries';
+import {subscribersAround} from '../nearby/subscriptions';
 import {findPost, type PostRow} from '../posts/queries';
 import {hasBlocked} from '../posts/visibility';
 import {findCommenterIds, findComments, type CommentRow} from './queries';
@@ -26,14 +28,20 @@ function frameOf(
 
 export function followComments(live: LiveContext): FrameHandlers {
   const {changes, connections, db} = live;
-  const watches = connections.createRegistry<string[]>();
+  const watches = connections.createRegistry<string>();
 
-  /** The post's owner, those who have commented, and whoever has it on screen. */
+  /** The post's owner, its commenters, and whoever has it on screen or on their map. */
   async function audienceOf(post: PostRow) {
     const people = [post.owner_id, ...(await findCommenterIds(db, post.id))];
-    const audience = new Set(people.flatMap(id => connections.ofUser(id)));
-    for (const [connection, postIds] of watches) {
-      if (postIds.includes(post.id)) {
+    const items = await findItems(beginWork(live), [post.id]);
+    const audience = new Set([
+      ...people.flatMap(id => connections.ofUser(id)),
+      ...items.flatMap(({public_lat: lat, public_lng: lng}) =>
+        subscribersAround(live, {lat, lng}),
+      ),
+    ]);
+    for (const [connection, postId] of watches) {
+      if (postId === post.id) {
         audience.add(connection);
       }
     }
@@ -67,7 +75,7 @@ export function followComments(live: LiveContext): FrameHandlers {
 
   return {
     'comments.watch'(connection, frame) {
-      watches.set(connection, parse(watchCommentsFrameSchema, frame).post_ids);
+      watches.set(connection, parse(watchCommentsFrameSchema, frame).post_id);
       connection.send({type: 'comments.watching'});
     },
   };

@@ -23,7 +23,7 @@ import {
   markDeleted,
   type CommentRow,
 } from './queries';
-import {authorView, commentView} from './views';
+import {authorView, commentView, parentView} from './views';
 
 async function requireComment({db}: Call, id: string): Promise<CommentRow> {
   const [comment] = await findComments(db, [id]);
@@ -83,7 +83,7 @@ export async function listComments(
     timeKey(row.created_at, row.id),
   );
   const comments = rows.map(row => commentView(row, post, call.viewer));
-  return {comments, next_cursor, total};
+  return {comments, next_cursor, total, post: parentView(post, call.viewer)};
 }
 
 export async function deleteComment(call: Call, id: string): Promise<void> {

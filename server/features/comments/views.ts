@@ -1,4 +1,4 @@
-import type {Comment} from '../../../contract/comments';
+import type {Comment, CommentPage} from '../../../contract/comments';
 import type {Person} from '../../../contract/posts';
 import type {Viewer} from '../../context';
 import type {PostRow} from '../posts/queries';
@@ -23,6 +23,11 @@ export function isShownTo(row: CommentRow, post: PostRow, viewer: Viewer) {
 export function authorView(row: CommentRow, post: PostRow): Person | null {
   const anonymous = post.anonymous && row.author_id === post.owner_id;
   return personView(row, {anonymous});
+}
+
+export function parentView(post: PostRow, viewer: Viewer): CommentPage['post'] {
+  const {title, open, anonymous} = post;
+  return {title, open, anonymous, mine: post.owner_id === viewer.id};
 }
 
 export function commentView(

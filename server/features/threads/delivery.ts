@@ -3,7 +3,7 @@ import {nameOf} from '../../../contract/posts';
 import type {PushMessage} from '../../../contract/push';
 import type {Thread} from '../../../contract/threads';
 import type {Work} from '../../context';
-import {notify} from '../push/service';
+import {notifyEach} from '../push/service';
 import {findSides} from './queries';
 import {threadView} from './views';
 import {insertMessages, type NewMessage} from './writes';
@@ -27,7 +27,12 @@ export async function deliver(
 ): Promise<void> {
   const added = await insertMessages(tx, threadIds, message);
   const recipientIds = added.map(row => row.recipient_id);
-  for (const side of await findSides(tx, threadIds, recipientIds)) {
-    await notify(tx.db, [side.user_id], pushFor(threadView(side), message));
-  }
+  const sides = await findSides(tx, threadIds, recipientIds);
+  await notifyEach(
+    tx.db,
+    sides.map(side => ({
+      userId: side.user_id,
+      message: pushFor(threadView(side), message),
+    })),
+  );
 }

@@ -113,17 +113,18 @@ export function findAskersPage(call: Call, postId: string, cursor?: string) {
   );
 }
 
+/** Only a message from someone on the user's block list needs its thread looked up. */
 export async function countUnread(db: Database, userId: string) {
-  const total = await db.first<{count: number | null}>(
+  const unread = await db.first<{count: number}>(
     sql`
-    select sum(unread.count)::int as count from ${SIDES} join (
-      select thread_id, count(*) from messages
-      where recipient_id = ${userId} and ${UNREAD} group by thread_id
-    ) unread on unread.thread_id = side.id
-    where side.user_id = ${userId} and ${UNBLOCKED}`,
+    select count(*)::int from messages
+    where recipient_id = ${userId} and ${UNREAD} and case
+      when sender_id in (select blocked_id from blocks where blocker_id = ${userId})
+      then (select ${UNBLOCKED} from ${SIDES} where side.id = thread_id and side.user_id = ${userId})
+      else true end`,
     {prepared: true},
   );
-  return total?.count ?? 0;
+  return unread?.count ?? 0;
 }
 
 export interface ThreadPeople {

@@ -1,0 +1,35 @@
+/** Opens the asker's thread about a post, and writes in it if there is a `body`. */
+export async function ask(asker, post, body?, parent_type = 'item') {
+  const thread = await asker.post('/threads', {
+    parent_type,
+    parent_id: post.id,
+  });
+  const path = `/threads/${thread.id}`;
+  if (body) {
+    await asker.post(`${path}/messages`, {body});
+  }
+  return {...thread, path};
+}
+
+export function say(sender, thread, body) {
+  return sender.post(`${thread.path}/messages`, {body});
+}
+
+/** The latest page of a thread as one person sees it, oldest first. */
+export async function messagesIn(thread, reader) {
+  return (await reader.get(`${thread.path}/messages`)).messages.reverse();
+}
+
+/** Every entry of a paged list. */
+export async function readAllPages(caller, path, plural) {
+  const entries = [];
+  let page = await caller.get(path);
+  for (
+    ;
+    page.next_cursor;
+    page = await caller.get(path, {cursor: page.next_cursor})
+  ) {
+    entries.push(...page[plural]);
+  }
+  return [...entries, ...page[plural]];
+}
