@@ -1,0 +1,60 @@
+import {useIsFocused} from '@react-navigation/native';
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  type QueryClient,
+} from '@tanstack/react-query';
+import {useMemo} from 'react';
+import type {
+  Comment,
+  CommentPage,
+  CommentParent,
+} from '../../../contract/comments';
+import {api} from '../../services/api/client';
+import {BY_CURSOR} from '../../services/api/paging';
+import {useLiveSubscription} from '../../services/live/hooks';
+import {livePages, patchQuery} from '../inbox/livePages';
+
+const commentPages = livePages(
+  'comments',
+  (comment: Comment) => comment.created_at,
+);
+
+const keyOf = (postId: string) => ['comments', postId];
+
+const commentsQuery = ({type, id}: CommentParent) =>
+  infiniteQueryOptions({
+    ...BY_CURSOR,
+    queryKey: keyOf(id),
+    queryFn: ({pageParam: cursor}) =>
+      api.get<CommentPage>(`/${type}s/${id}/comments`, {cursor}),
+  });
+
+/** A post's comments, oldest first. They are live while the screen is in front. */
+export function useComments(post: CommentParent) {
+  const inFront = useIsFocused();
+  useLiveSubscription(
+    inFront ? {type: 'comments.watch', post_id: post.id} : null,
+  );
+  const query = useInfiniteQuery({...commentsQuery(post), enabled: inFront});
+  const comments = useMemo(
+    () => commentPages.entriesOf(query.data).reverse(),
+    [query.data],
+  );
+  return {query, comments, summary: query.data?.pages[0]};
+}
+
+export function storeNewComment(queryClient: QueryClient, comment: Comment) {
+  const post = {type: comment.parent_type, id: comment.parent_id};
+  patchQuery(queryClient, commentsQuery(post).queryKey, list => {
+    if (commentPages.entriesOf(list).some(({id}) => id === comment.id)) {
+      return list;
+    }
+    const pages = list.pages.map(page => ({...page, total: page.total + 1}));
+    return commentPages.upsert({...list, pages}, comment);
+  });
+}
+
+export function refreshComments(queryClient: QueryClient, postId: string) {
+  return queryClient.invalidateQueries({queryKey: keyOf(postId)});
+}

@@ -1,0 +1,69 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type {UseInfiniteQueryResult} from '@tanstack/react-query';
+import {useEffect, useRef} from 'react';
+import {StyleSheet} from 'react-native';
+import {SPACE} from '../../styles';
+import {Button} from '../../ui';
+
+interface Props<Row> extends Pick<
+  FlashListProps<Row>,
+  'renderItem' | 'keyExtractor' | 'getItemType'
+> {
+  query: UseInfiniteQueryResult;
+  /** Oldest first. */
+  rows: readonly Row[];
+  /** The key of the user's own last row. A new one brings the list to its end. */
+  ownLastKey: string | undefined;
+}
+
+const FOLLOWS_THE_END = {autoscrollToBottomThreshold: 0.3};
+
+/** Opens at its latest row, follows new ones, and loads earlier ones above. */
+export function ChatList<Row>({query, rows, ownLastKey, ...list}: Props<Row>) {
+  const ref = useRef<FlashListRef<Row>>(null);
+  useEffect(() => {
+    if (ownLastKey) {
+      ref.current?.scrollToEnd({animated: false});
+    }
+  }, [ownLastKey]);
+
+  const loadEarlier = () =>
+    query.hasNextPage && query.fetchNextPage({cancelRefetch: false});
+
+  return (
+    <FlashList
+      ref={ref}
+      data={rows}
+      initialScrollIndex={rows.length - 1}
+      maintainVisibleContentPosition={FOLLOWS_THE_END}
+      contentContainerStyle={styles.content}
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        query.hasNextPage ? (
+          <Button
+            label={
+              query.isFetchNextPageError
+                ? 'Couldn’t load more. Retry'
+                : 'Show earlier'
+            }
+            kind="plain"
+            small
+            busy={query.isFetchingNextPage}
+            onPress={loadEarlier}
+          />
+        ) : null
+      }
+      onStartReached={loadEarlier}
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm},
+});
