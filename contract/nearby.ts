@@ -50,6 +50,9 @@ export const itemListQuerySchema = itemSearchSchema.extend({
   sort: z
     .enum(['nearest', 'newest'], 'Sort by nearest or newest.')
     .default('nearest'),
+  /** Where distances are measured from, if not from the circle's centre. */
+  from_lat: queryNumber(latSchema).optional(),
+  from_lng: queryNumber(lngSchema).optional(),
 });
 export type ItemListQuery = z.output<typeof itemListQuerySchema>;
 export type ItemSort = ItemListQuery['sort'];

@@ -63,7 +63,10 @@ export async function createServer(
 
   async function close() {
     live.closeSockets();
+    // A keep-alive connection that is busy just now would otherwise be served for ever.
+    const closingIdle = setInterval(() => http.closeIdleConnections(), 50);
     await new Promise(resolve => http.close(resolve));
+    clearInterval(closingIdle);
     await Promise.all([live.stop(), sweeper.stop(), queue.stop()]);
     await pool.end();
   }

@@ -1,6 +1,10 @@
 import {z} from 'zod';
 import {idSchema} from '../../../contract/fields';
-import {EARTH_RADIUS_M} from '../../../contract/geo';
+import {
+  distanceMetres,
+  EARTH_RADIUS_M,
+  type Point,
+} from '../../../contract/geo';
 import {LIMITS} from '../../../contract/limits';
 import type {ItemListQuery, ItemPage} from '../../../contract/nearby';
 import type {Call} from '../../context';
@@ -8,7 +12,7 @@ import {readCursor, toPage} from '../../db/paging';
 import {chordBetween, toVector, type Listing} from './listing';
 import {runSearch, withItems, type TileResults} from './search';
 
-/** How far past the last page the search for the nearest looks first. It then doubles. */
+/** A list that runs outwards looks this far past its last page, then twice as far, and so on. */
 const FIRST_STEP_KM = 1;
 
 /** A place in a list: by rank, lowest first, and then by id. */
@@ -19,8 +23,12 @@ interface Position {
 
 type Ranking = (listing: Listing) => number;
 
+function originOf(query: ItemListQuery): Point {
+  return {lat: query.from_lat ?? query.lat, lng: query.from_lng ?? query.lng};
+}
+
 function rankingFor(query: ItemListQuery): Ranking {
-  const origin = toVector(query);
+  const origin = toVector(originOf(query));
   return query.sort === 'nearest'
     ? listing => chordBetween(origin, listing)
     : listing => -listing.createdAt;
@@ -60,10 +68,11 @@ function firstAfter(start: Position, byTile: TileResults[], rankOf: Ranking) {
 async function findPage(call: Call, query: ItemListQuery) {
   const start = startOf(query);
   const rankOf = rankingFor(query);
-  const passedKm =
-    query.sort === 'nearest'
-      ? (Math.max(0, start.rank) * EARTH_RADIUS_M) / 1000
-      : query.radius_km;
+  const runsOutwards =
+    query.sort === 'nearest' && distanceMetres(query, originOf(query)) === 0;
+  const passedKm = runsOutwards
+    ? (Math.max(0, start.rank) * EARTH_RADIUS_M) / 1000
+    : query.radius_km;
   for (let stepKm = FIRST_STEP_KM; ; stepKm *= 2) {
     const radius_km = Math.min(query.radius_km, passedKm + stepKm);
     const {byTile, revision} = await runSearch(call, {...query, radius_km});
@@ -85,6 +94,6 @@ export async function listItems(
 ): Promise<ItemPage> {
   const {rows, next_cursor, revision} = await findPage(call, query);
   const listings = rows.map(({listing}) => listing);
-  const found = await withItems(call, listings, query);
+  const found = await withItems(call, listings, originOf(query));
   return {items: found.map(({item}) => item), next_cursor, revision};
 }

@@ -1,0 +1,56 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import type {Circle, Point} from '../../../contract/geo';
+import {useServices} from '../../services/useServices';
+import {makeStyles, RADIUS, useColors} from '../../styles';
+
+const HALO = 36;
+
+export const RadiusCircle = memo(({lat, lng, radius_km}: Circle) => {
+  const {maps} = useServices();
+  const colors = useColors();
+  return (
+    <maps.Circle
+      lat={lat}
+      lng={lng}
+      radiusM={radius_km * 1000}
+      fillColor={colors.rangeFill}
+      strokeColor={colors.rangeStroke}
+    />
+  );
+});
+
+export const HereMarker = memo(({lat, lng}: Point) => {
+  const {maps} = useServices();
+  const styles = useStyles();
+  return (
+    <maps.Marker
+      lat={lat}
+      lng={lng}
+      width={HALO}
+      height={HALO}
+      anchor="centre"
+      accessibilityLabel="You are here">
+      <View style={styles.halo}>
+        <View style={styles.dot} />
+      </View>
+    </maps.Marker>
+  );
+});
+
+const useStyles = makeStyles(colors => ({
+  halo: {
+    width: HALO,
+    height: HALO,
+    padding: 8,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.areaFill,
+  },
+  dot: {
+    flex: 1,
+    borderRadius: RADIUS.pill,
+    borderWidth: 3,
+    borderColor: colors.knob,
+    backgroundColor: colors.blue,
+  },
+}));
