@@ -15,6 +15,8 @@ export {HeaderBar} from './HeaderBar';
 export {Icon, type IconName} from './Icon';
 export {IconButton} from './IconButton';
 export {Inline} from './Inline';
+export {Input} from './Input';
+export {LengthCounter} from './LengthCounter';
 export {ListRow} from './ListRow';
 export {Logo} from './Logo';
 export {MapListSwitch, type MapOrList} from './MapListSwitch';
