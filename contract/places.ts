@@ -14,9 +14,13 @@ export const placeSchema = z.object(
 );
 export type Place = z.output<typeof placeSchema>;
 
-export const placeSearchSchema = z.object({
-  q: typedText('address', TEXT_LIMITS.address),
+const addressSchema = typedText('address', TEXT_LIMITS.address);
+
+export const addressedPlaceSchema = placeSchema.extend({
+  address: addressSchema,
 });
+
+export const placeSearchSchema = z.object({q: addressSchema});
 
 export interface Suggestion extends Point {
   kind: 'address' | 'street' | 'suburb';

@@ -1,0 +1,77 @@
+import type {ReactNode} from 'react';
+import {ActivityIndicator, ScrollView} from 'react-native';
+import type {Point} from '../../../contract/geo';
+import type {Suggestion} from '../../../contract/places';
+import {formatDistance} from '../../format/distance';
+import {makeStyles, SPACE, useColors} from '../../styles';
+import {ListRow, QueryFallback, Text, type IconName} from '../../ui';
+import {useSuggestions} from './queries';
+
+const ICONS: Record<Suggestion['kind'], IconName> = {
+  address: 'location-outline',
+  street: 'trail-sign-outline',
+  suburb: 'map-outline',
+};
+
+interface Props {
+  text: string;
+  near: Point | null;
+  /** A way on when the search can't help. */
+  lastRow?: ReactNode;
+  onPick(suggestion: Suggestion): void;
+}
+
+export function SuggestionList({text, near, lastRow, onPick}: Props) {
+  const styles = useStyles();
+  const colors = useColors();
+  const query = useSuggestions(text, near);
+  const places = query.isPaused ? undefined : query.data?.places;
+
+  return (
+    <ScrollView
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.list}>
+      {!places && (
+        <QueryFallback
+          query={query}
+          skeleton={
+            <ActivityIndicator
+              aria-label="Searching"
+              color={colors.muted}
+              style={styles.note}
+            />
+          }
+        />
+      )}
+      {places?.length === 0 && (
+        <Text role="status" color="muted" style={[styles.note, styles.ruled]}>
+          No match. Try just the street, or a suburb close by.
+        </Text>
+      )}
+      {places?.map(place => (
+        <ListRow
+          key={`${place.address}, ${place.area}`}
+          icon={ICONS[place.kind]}
+          label={place.name}
+          hint={place.area}
+          trailing={
+            place.distance_m === null ? null : formatDistance(place.distance_m)
+          }
+          style={styles.ruled}
+          onPress={() => onPick(place)}
+        />
+      ))}
+      {lastRow}
+      <Text variant="detail" color="muted" centred style={styles.note}>
+        From OpenAddresses and GeoNames (CC BY 4.0)
+      </Text>
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  list: {paddingHorizontal: SPACE.lg},
+  ruled: {borderBottomWidth: 1, borderBottomColor: colors.divider},
+  note: {paddingVertical: SPACE.lg},
+}));
