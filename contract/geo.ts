@@ -24,15 +24,21 @@ export function distanceMetres(from: Point, to: Point): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
+// Arithmetic on a vanishingly small number is an underflow error in PostgreSQL.
+const flushToZero = (degrees: number) =>
+  Math.abs(degrees) < 1e-30 ? 0 : degrees;
+
 export const latSchema = z
   .number('Latitude must be a number from -90 to 90.')
   .min(-90)
-  .max(90);
+  .max(90)
+  .overwrite(flushToZero);
 
 export const lngSchema = z
   .number('Longitude must be a number from -180 to 180.')
   .min(-180)
-  .max(180);
+  .max(180)
+  .overwrite(flushToZero);
 
 export const radiusKmSchema = z
   .number(`The radius must be from ${RADIUS_KM.min} to ${RADIUS_KM.max} km.`)

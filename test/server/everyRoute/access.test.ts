@@ -1,0 +1,27 @@
+import {expect, it} from 'vitest';
+import {serverPerFile} from '../../support/serverPerFile';
+import {setScene} from './scene';
+import {callRoute, ROUTES, SERVED_ROUTES} from './table';
+
+const {visitor, signUp} = await serverPerFile();
+const ROLES = ['owner', 'other', 'stranger', 'signed out'];
+const ENDS_SOMETHING =
+  /^DELETE|\/(taken|cancel|fulfilled|closed|blocks?|sign-out)$/;
+
+let scene = await setScene(signUp);
+
+it('has every route in its table', () => {
+  expect(Object.keys(ROUTES).sort()).toEqual([...SERVED_ROUTES].sort());
+});
+
+it.each(Object.keys(ROUTES))('%s lets in only those it should', async name => {
+  const outcomes = [];
+  for (const role of ROLES) {
+    const {status} = await callRoute(scene[role] ?? visitor, name, scene);
+    outcomes.push(status < 300 ? 'ok' : status);
+    if (status < 300 && ENDS_SOMETHING.test(name)) {
+      scene = await setScene(signUp);
+    }
+  }
+  expect(outcomes).toEqual(ROUTES[name][0]);
+});
