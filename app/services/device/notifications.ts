@@ -24,7 +24,9 @@ const toPermission = (settings: NotificationSettings) =>
 /** The phone's notification centre, wherever the messages come from. */
 export const notifications = {
   permission: () => notifee.getNotificationSettings().then(toPermission),
-  requestPermission: () => notifee.requestPermission().then(toPermission),
+  /** Asks if need be, and resolves whether notifications are allowed. */
+  requestPermission: async () =>
+    toPermission(await notifee.requestPermission()) === 'granted',
   clear: () => notifee.cancelAllNotifications(),
 
   async show({title, body, data, silent, collapseId}: PushMessage) {

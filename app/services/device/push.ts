@@ -15,7 +15,7 @@ export function createPush(): Push {
   return {
     permission: notifications.permission,
     async register() {
-      return (await notifications.requestPermission()) === 'granted'
+      return (await notifications.requestPermission())
         ? withTimeout(() => apns.token(), TOKEN_TIMEOUT_MS)
         : null;
     },
