@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {SPACE} from '../../styles';
 
 interface Props {
-  header: ReactNode;
   notices: ReactNode;
   buttons: ReactNode;
   card: ReactNode;
@@ -11,16 +10,9 @@ interface Props {
 }
 
 /** Lays controls over a map, and lets touches between them through to it. */
-export function MapOverlay({
-  header,
-  notices,
-  buttons,
-  card,
-  onCardHeight,
-}: Props) {
+export function MapOverlay({notices, buttons, card, onCardHeight}: Props) {
   return (
-    <View style={[StyleSheet.absoluteFill, styles.clear]}>
-      {header}
+    <View style={[styles.clear, styles.fill]}>
       <View style={[styles.clear, styles.notices]}>{notices}</View>
       <View style={[styles.clear, styles.buttons]}>{buttons}</View>
       <View
@@ -34,6 +26,7 @@ export function MapOverlay({
 
 const styles = StyleSheet.create({
   clear: {pointerEvents: 'box-none'},
+  fill: {flex: 1},
   notices: {
     flex: 1,
     gap: SPACE.xs,

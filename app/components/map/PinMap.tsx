@@ -1,0 +1,167 @@
+import {
+  Fragment,
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {Keyboard, StyleSheet, useWindowDimensions} from 'react-native';
+import {boundsToQuery, contains, type Bounds} from '../../../contract/bounds';
+import {distanceMetres, type Point} from '../../../contract/geo';
+import {useServices} from '../../services/useServices';
+import {useAppearance} from '../../styles';
+import {Chip, IconButton} from '../../ui';
+import {MapOverlay} from './MapOverlay';
+import {boundsAt, centreOf, diagonalM, regionAround} from './regions';
+import {SpotMarker} from './SpotMarker';
+import {isOnePlace, toSpot, type Spot} from './spots';
+import {spotsInView} from './spotsInView';
+import {useCamera, type Scene} from './useCamera';
+import {HereMarker, RadiusCircle} from './Whereabouts';
+
+/** "Search this area" shows once the map's middle is this share of the radius away. */
+const WELL_AWAY = 0.6;
+const A_FEW_STREETS_M = 600;
+const A_FEW_HOUSES_M = 50;
+
+export interface PinMapHandle {
+  /** Goes to a pin and opens its card. */
+  show(point: Point): void;
+}
+
+interface Props extends Scene {
+  ref?: Ref<PinMapHandle>;
+  /** What a pin is: "free thing", "event". */
+  noun: string;
+  notices?: ReactNode;
+  /** A button under the one that locates. */
+  action?: ReactNode;
+  /** Shows at the foot while no spot is open. */
+  note?: ReactNode;
+  renderSpot(spot: Spot): ReactNode;
+}
+
+/** The map fills its parent. Its controls take the room that is left, below any header. */
+export function PinMap({ref, noun, renderSpot, ...props}: Props) {
+  const {area, circle, points} = props;
+  const {maps} = useServices();
+  const {width} = useWindowDimensions();
+  const {map, initialRegion, region, moveTo} = useCamera(props);
+  const [selection, setSelection] = useState<Bounds>();
+  const [cardHeight, setCardHeight] = useState(0);
+
+  const spots = useMemo(
+    () => spotsInView(points, region, width),
+    [points, region, width],
+  );
+  const isSelected = (point: Point) =>
+    !!selection && contains(selection, point);
+  const openSpot = toSpot(points.filter(isSelected));
+  const isAway =
+    distanceMetres(circle, region) > circle.radius_km * 1000 * WELL_AWAY;
+
+  const {lngSpan} = region;
+  const open = useCallback(
+    (spot: Spot) => {
+      const reachM = Math.max(A_FEW_HOUSES_M, diagonalM(spot.bounds) * 0.8);
+      const closer = regionAround(centreOf(spot.bounds), reachM);
+      const canPart = !isOnePlace(spot) && closer.lngSpan < lngSpan * 0.8;
+      Keyboard.dismiss();
+      setSelection(canPart ? undefined : spot.bounds);
+      if (canPart) {
+        moveTo(closer);
+      }
+    },
+    [lngSpan, moveTo],
+  );
+
+  function goTo({lat, lng}: Point) {
+    const near = regionAround({lat, lng}, A_FEW_STREETS_M);
+    moveTo(near.lngSpan < lngSpan ? near : {...region, lat, lng});
+  }
+
+  useImperativeHandle(ref, () => ({
+    show(point) {
+      setSelection(boundsAt(point));
+      goTo(point);
+    },
+  }));
+
+  return (
+    <>
+      <maps.View
+        ref={map}
+        interactive
+        appearance={useAppearance()}
+        accessibilityLabel={`Map of ${noun}s nearby`}
+        initialRegion={initialRegion}
+        bottomInset={cardHeight}
+        style={StyleSheet.absoluteFill}
+        onRegionChange={area.setRegion}
+        onPress={() => {
+          Keyboard.dismiss();
+          setSelection(undefined);
+        }}>
+        <RadiusCircle
+          lat={circle.lat}
+          lng={circle.lng}
+          radius_km={circle.radius_km}
+        />
+        {area.here && <HereMarker {...area.here} />}
+        {spots.map(spot => (
+          <SpotMarker
+            key={spot.id}
+            spot={spot}
+            noun={noun}
+            selected={isSelected(spot)}
+            onPress={open}
+          />
+        ))}
+      </maps.View>
+      <MapOverlay
+        notices={
+          <>
+            {props.notices}
+            {isAway && (
+              <Chip
+                label="Search this area"
+                icon="refresh"
+                kind="floating"
+                style={styles.centred}
+                onPress={area.searchMapCentre}
+              />
+            )}
+          </>
+        }
+        buttons={
+          <>
+            <IconButton
+              label="Show my location"
+              icon="locate"
+              iconColor="blue"
+              kind="floating"
+              onPress={async () => goTo((await area.returnToUser()) ?? circle)}
+            />
+            {props.action}
+          </>
+        }
+        card={
+          selection && openSpot ? (
+            <Fragment key={boundsToQuery(selection)}>
+              {renderSpot({...openSpot, bounds: selection})}
+            </Fragment>
+          ) : (
+            props.note
+          )
+        }
+        onCardHeight={setCardHeight}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: {alignSelf: 'center'},
+});

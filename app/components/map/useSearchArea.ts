@@ -1,0 +1,46 @@
+import {useMemo, useRef, useState} from 'react';
+import type {Point} from '../../../contract/geo';
+import type {MapRegion} from '../../services/ports/maps';
+import {useOrigin} from '../places/useOrigin';
+
+interface Framing extends Point {
+  subject: string;
+  radiusKm: number;
+}
+
+/** Where a tab is looking. It belongs to the screen, so it outlasts a switch to the list. */
+export function useSearchArea() {
+  const {point: origin, source, status, refresh} = useOrigin();
+  const [moved, setMoved] = useState<{from: Point | null; to: Point}>();
+  const [region, setRegion] = useState<MapRegion>();
+  const framed = useRef<Framing>(undefined);
+  const centre = moved && moved.from === origin ? moved.to : origin;
+  const canLocate = status === 'found' || status === 'locating';
+  const here = source === 'device' && canLocate ? origin : null;
+  const mapCentre = useMemo(
+    () => region && {lat: region.lat, lng: region.lng},
+    [region],
+  );
+
+  return {
+    /** The middle of the circle that is searched. Null until a place is known. */
+    centre,
+    /** What distances are measured from: the phone, or else the middle of the map. */
+    measureFrom: here ?? mapCentre ?? centre,
+    here,
+    /** What the map last showed. */
+    region,
+    setRegion,
+    /** The results that the map last fitted itself to. */
+    framed,
+    searchMapCentre: () => mapCentre && setMoved({from: origin, to: mapCentre}),
+    /** Searches around the user again, and resolves where that is. */
+    async returnToUser() {
+      const point = (await refresh()) ?? origin;
+      setMoved(undefined);
+      return point;
+    },
+  };
+}
+
+export type SearchArea = ReturnType<typeof useSearchArea>;
