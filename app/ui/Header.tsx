@@ -9,6 +9,7 @@ import {Text} from './Text';
 
 interface Props {
   title: string;
+  subtitle?: string;
   /** A cross in place of the back arrow, for a screen that rose from the bottom. */
   closes?: boolean;
   trailing?: ReactNode;
@@ -17,7 +18,7 @@ interface Props {
 }
 
 /** The header of a screen on the stack. */
-export function Header({title, closes, trailing, children}: Props) {
+export function Header({title, subtitle, closes, trailing, children}: Props) {
   const navigation = useNavigation();
   return (
     <HeaderBar>
@@ -30,9 +31,16 @@ export function Header({title, closes, trailing, children}: Props) {
             onPress={() => navigation.goBack()}
           />
         </View>
-        <Text role="heading" variant="heading" numberOfLines={2} centred>
-          {title}
-        </Text>
+        <View style={styles.titles}>
+          <Text role="heading" variant="heading" numberOfLines={2} centred>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="detail" color="muted" numberOfLines={1} centred>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
         <View style={[styles.side, styles.trailing]}>{trailing}</View>
       </Inline>
       {children}
@@ -42,6 +50,7 @@ export function Header({title, closes, trailing, children}: Props) {
 
 const styles = StyleSheet.create({
   side: {flex: 1, minWidth: TARGET},
+  titles: {flexShrink: 1},
   trailing: {alignItems: 'flex-end'},
   leave: {marginLeft: -SPACE.md},
 });
