@@ -1,0 +1,115 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
+import type {Item} from '../../../../contract/items';
+import {useOnline} from '../../../services/useOnline';
+import {Button, Inline, OfflineNotice} from '../../../ui';
+import {useOpenThread} from '../../inbox/useOpenThread';
+import {useDirections} from '../../places/useDirections';
+import {useMarkTaken} from '../useMarkTaken';
+import {EndingNotice} from './EndingNotice';
+
+function FinderActions({item}: {item: Item}) {
+  const online = useOnline();
+  const {openThread, isOpening} = useOpenThread();
+  const showDirections = useDirections();
+  return (
+    <>
+      <OfflineNotice consequence="This may have changed since you saw it." />
+      <Inline wrap>
+        {item.allow_messages && (
+          <Button
+            label="Message"
+            icon="chatbubble"
+            busy={isOpening}
+            disabled={!online}
+            style={styles.main}
+            onPress={() => openThread({type: 'item', id: item.id})}
+          />
+        )}
+        <Button
+          label="Directions"
+          icon="navigate-outline"
+          kind={item.allow_messages ? 'outline' : 'solid'}
+          style={styles.second}
+          onPress={() => showDirections(item)}
+        />
+      </Inline>
+    </>
+  );
+}
+
+function OwnerActions({item}: {item: Item}) {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const {markTaken, isPending} = useMarkTaken();
+  return (
+    <>
+      <OfflineNotice consequence="You can change this when you’re back online." />
+      <Inline wrap>
+        <Button
+          label="Mark taken"
+          icon="checkmark-done"
+          busy={isPending}
+          disabled={!online}
+          style={styles.main}
+          onPress={() => markTaken(item)}
+        />
+        <Button
+          label="Edit"
+          icon="create-outline"
+          kind="outline"
+          style={styles.second}
+          onPress={() =>
+            navigation.navigate('PostItem', {mode: 'edit', id: item.id})
+          }
+        />
+      </Inline>
+    </>
+  );
+}
+
+function EndedActions({item, now}: {item: Item; now: Date}) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <EndingNotice item={item} now={now} />
+      {item.mine ? (
+        <Button
+          label="Post again"
+          icon="repeat"
+          kind={item.status === 'taken' ? 'outline' : 'solid'}
+          onPress={() =>
+            navigation.dispatch(
+              StackActions.replace('PostItem', {mode: 'again', id: item.id}),
+            )
+          }
+        />
+      ) : (
+        <Button
+          label="See what else is nearby"
+          icon="map-outline"
+          onPress={() =>
+            navigation.dispatch(StackActions.popTo('Tabs', {screen: 'Map'}))
+          }
+        />
+      )}
+    </>
+  );
+}
+
+/** The foot of Item detail. */
+export function ItemActions({item, now}: {item: Item; now: Date}) {
+  if (item.status !== 'active') {
+    return <EndedActions item={item} now={now} />;
+  }
+  return item.mine ? (
+    <OwnerActions item={item} />
+  ) : (
+    <FinderActions item={item} />
+  );
+}
+
+const styles = StyleSheet.create({
+  main: {flexGrow: 3},
+  second: {flexGrow: 1},
+});
