@@ -1,0 +1,40 @@
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {nameOf} from '../../../../contract/posts';
+import type {Thread} from '../../../../contract/threads';
+import {api} from '../../../services/api/client';
+import {confirm} from '../../../ui';
+import {storeThread} from '../cache';
+
+function useConfirmedRemoval(
+  path: string,
+  question: Parameters<typeof confirm>[0],
+) {
+  const queryClient = useQueryClient();
+  const {mutate, isPending} = useMutation({
+    mutationFn: () => api.delete<Thread>(path),
+    onSuccess: thread => storeThread(queryClient, thread),
+  });
+  async function ask() {
+    if (await confirm({...question, destructive: true})) {
+      mutate();
+    }
+  }
+  return {ask, isPending};
+}
+
+export function useRelease({id, person}: Thread) {
+  return useConfirmedRemoval(`/threads/${id}/reservation`, {
+    title: 'Release the reservation?',
+    message: `${person?.display_name ?? 'The giver'} will be told, and anyone else who asked will hear that it’s free again.`,
+    confirmLabel: 'Release',
+    cancelLabel: 'Keep it',
+  });
+}
+
+export function useWithdrawAddress({id, person}: Thread) {
+  return useConfirmedRemoval(`/threads/${id}/share-address`, {
+    title: 'Withdraw your address?',
+    message: `Kerbfind will stop showing it to ${nameOf(person)}, though they may already have seen it.`,
+    confirmLabel: 'Withdraw',
+  });
+}
