@@ -1,17 +1,14 @@
 import {closeOnSignal, runCommand} from '../server/command';
-import {pictureRoute} from './demo/pictures/route';
+import {startDemoServer} from './demo/startDemoServer';
 import {startLivePreview} from './previewPages';
-import {startDevServer} from './server/startDevServer';
 
 await runCommand(async () => {
+  console.log('Starting Kerbfind and its demo town…');
   const preview = await startLivePreview();
-  const server = await startDevServer({
-    environment: process.env,
-    extraRoutes: [...preview.routes, pictureRoute],
-  });
+  const server = await startDemoServer(preview.routes);
   closeOnSignal(async () => {
     await preview.close();
     await server.close();
   });
-  console.log(`Kerbfind is ready. Open ${server.url}`);
+  console.log(`Ready. Open ${server.url}`);
 });

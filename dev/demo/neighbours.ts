@@ -1,12 +1,12 @@
 import type {AuthProvider} from '../../contract/account';
+import type {Spot} from '../town/plan';
 
 export interface Neighbour {
-  /** Their id at the sign-in provider, and the name of their picture. */
+  /** Their id at the sign-in provider. */
   subject: string;
   name: string;
   provider: AuthProvider;
-  /** Metres east and north of the crossroads. */
-  home: readonly [number, number];
+  home: Spot;
   /** Those who have this are offered on the sign-in sheet. */
   about?: string;
 }
@@ -46,6 +46,8 @@ const CAST = {
   Omar: {provider: 'google', home: [2350, 2150]},
   Mei: {provider: 'apple', home: [450, -1750]},
   Walter: {provider: 'google', home: [-800, 2300]},
+  Zara: {provider: 'apple', home: [3050, 350]},
+  Hamish: {provider: 'google', home: [-2900, -1900]},
 } satisfies Record<string, Omit<Neighbour, 'subject' | 'name'>>;
 
 export type NeighbourName = keyof typeof CAST;

@@ -41,7 +41,7 @@ export function createStandInIdentity(options: {
               value: neighbour,
               label: neighbour.name,
               detail: neighbour.about,
-              pictureUrl: `${serverUrl}/dev/pictures/${neighbour.subject}`,
+              pictureUrl: `${serverUrl}/dev/pictures/${neighbour.name}`,
             }),
           ),
           {

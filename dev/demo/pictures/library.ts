@@ -1,32 +1,36 @@
 import type {NeighbourName} from '../neighbours';
-import {closeUp, portrait, single} from './compositions';
+import {closeUp, group} from './compositions';
 import type {Picture} from './paint';
 import type {READY_PICTURES} from './ready';
 
-type PictureName = Lowercase<NeighbourName> | keyof typeof READY_PICTURES;
+export const PORTRAITS: Record<NeighbourName, Picture> = {
+  Maya: closeUp('👩🏻‍🦱', 'peach'),
+  Tom: closeUp('👨🏻‍🦰', 'sky'),
+  Priya: closeUp('👩🏼', 'rose'),
+  Leo: closeUp('🧑🏽‍🦱', 'lilac'),
+  Noah: closeUp('👨🏾‍🦱', 'butter'),
+  Isla: closeUp('👩🏻‍🦰', 'mint'),
+  Grace: closeUp('👵🏽', 'lilac'),
+  Omar: closeUp('🧔🏼', 'leaf'),
+  Mei: closeUp('👩🏻', 'sky'),
+  Walter: closeUp('👴🏿', 'peach'),
+  Zara: closeUp('👩🏾‍🦱', 'butter'),
+  Hamish: closeUp('🧔🏽', 'mint'),
+};
 
-const NAMED: Record<PictureName, Picture> = {
-  maya: portrait('👩🏻‍🦱', 'peach'),
-  tom: portrait('👨🏻‍🦰', 'sky'),
-  priya: portrait('👩🏼', 'rose'),
-  leo: portrait('🧑🏽‍🦱', 'lilac'),
-  noah: portrait('👨🏾‍🦱', 'butter'),
-  isla: portrait('👩🏻‍🦰', 'mint'),
-  grace: portrait('👵🏽', 'lilac'),
-  omar: portrait('🧔🏼', 'leaf'),
-  mei: portrait('👩🏻', 'sky'),
-  walter: portrait('👴🏿', 'peach'),
-
-  basket: single('🧺', 'mint'),
+const READY: Record<keyof typeof READY_PICTURES, Picture> = {
+  basket: group('🧺', 'mint'),
   basketCloseUp: closeUp('🧺', 'mint'),
-  drum: single('🥁', 'butter'),
-  skateboard: single('🛹', 'sky'),
-  sunflower: single('🌻', 'leaf'),
-  alarmClock: single('⏰', 'rose'),
-  backpack: single('🎒', 'peach'),
-  telescope: single('🔭', 'lilac'),
-  portrait: portrait('🧑🏼', 'butter'),
+  drum: group('🥁', 'butter'),
+  skateboard: group('🛹', 'sky'),
+  sunflower: group('🌻', 'leaf'),
+  alarmClock: group('⏰', 'rose'),
+  backpack: group('🎒', 'peach'),
+  telescope: group('🔭', 'lilac'),
+  portrait: closeUp('🧑🏼', 'butter'),
 };
 
 /** The neighbours' portraits, and the stand-in photo library. */
-export const PICTURE_LIBRARY = new Map(Object.entries(NAMED));
+export const PICTURE_LIBRARY = new Map(
+  Object.entries({...PORTRAITS, ...READY}),
+);

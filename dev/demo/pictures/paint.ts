@@ -2,7 +2,7 @@ import {createRequire} from 'node:module';
 import path from 'node:path';
 import sharp from 'sharp';
 
-const SIDE = 720;
+const SIDE = 640;
 const EMOJI_DIRECTORY = path.join(
   createRequire(import.meta.url).resolve(
     '@lobehub/fluent-emoji-3d/package.json',
@@ -20,6 +20,8 @@ const GROUNDS = {
   sky: ['#E8F4FF', '#C5E0F8', '#A9CDEE'],
   butter: ['#FFF9DF', '#FAE9A8', '#EFD687'],
 };
+
+export const GROUND_NAMES = Object.keys(GROUNDS) as Picture['ground'][];
 
 /** An emoji with its centre and its size, as fractions of the picture's side. */
 type Figure = [emoji: string, x: number, y: number, size: number];
