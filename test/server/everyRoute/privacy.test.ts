@@ -81,7 +81,7 @@ async function ownerGetsBusy() {
 /** All that three people who were given no address receive, by where it came from. */
 async function collect() {
   const live = await other.listen(NEARBY);
-  live.send({type: 'comments.watch', post_ids: [item.id, event.id]});
+  live.send({type: 'comments.watch', post_id: item.id});
   await live.next('comments.watching');
   await ownerGetsBusy();
   await live.next(
