@@ -63,7 +63,7 @@ export async function recordPurchase(
   if (holderId !== call.viewer.id) {
     throw new Problem(
       'subscription_in_use',
-      'This subscription belongs to another Kerbfind account. Sign in to that account to use Pro.',
+      'This subscription belongs to another Kerbfind account.',
     );
   }
   return getSubscription(call);

@@ -1,6 +1,7 @@
 import type {Me, ProfileChanges} from '../../../contract/account';
 import {snapToGrid} from '../../../contract/privacyGrid';
 import {inTransaction, type Call} from '../../context';
+import {followHome} from '../alerts/service';
 import {setPhotos} from '../photos/attachments';
 import {suburbAt} from '../places/lookup';
 import {lockViewer, readViewer, saveProfile, type UserRow} from './queries';
@@ -29,6 +30,7 @@ export function changeProfile(
     }
     if (changes.home_lat !== undefined) {
       user.home_suburb = await homeSuburbOf(tx, user);
+      await followHome(tx, user);
     }
     await saveProfile(tx.db, user);
     return meView(user, tx.now);
