@@ -1,3 +1,22 @@
 import type {AppFeature} from '../../navigation/feature';
+import {RISES, Stack} from '../../navigation/stack';
+import {PaywallScreen} from './paywall/PaywallScreen';
+import {ProStatusScreen} from './ProStatusScreen';
+import {useLapseWatch} from './useLapseWatch';
+import {usePurchaseSync} from './usePurchaseSync';
 
-export const pro: AppFeature = {};
+function Effects() {
+  usePurchaseSync();
+  useLapseWatch();
+  return null;
+}
+
+export const pro: AppFeature = {
+  Effects,
+  screens: (
+    <Stack.Group>
+      <Stack.Screen name="Paywall" component={PaywallScreen} options={RISES} />
+      <Stack.Screen name="ProStatus" component={ProStatusScreen} />
+    </Stack.Group>
+  ),
+};

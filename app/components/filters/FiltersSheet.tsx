@@ -1,0 +1,80 @@
+import {useState} from 'react';
+import {countOf} from '../../format/words';
+import {DEFAULT_FILTERS} from '../../store/filters';
+import {Button, OfflineNotice, Sheet} from '../../ui';
+import {useResultCount} from '../nearby/useResultCount';
+import {SavedFilterChips, SaveFilterRow} from './SavedFilterShortcuts';
+import {SaveFilterSheet} from './SaveFilterSheet';
+import {
+  CategorySection,
+  ConditionSection,
+  DistanceSection,
+  RecencySection,
+} from './sections';
+import {useFilters, useSetFilters} from './useFilters';
+
+export type SheetTopic = 'Filters' | 'Category' | 'Distance';
+
+function resultsLabel(count: number | undefined) {
+  if (count === undefined) {
+    return 'Show items';
+  }
+  return count ? `Show ${countOf(count, 'item')}` : 'Nothing matches yet';
+}
+
+function ShowResults({onPress}: {onPress(): void}) {
+  const count = useResultCount(useFilters());
+  return (
+    <>
+      <OfflineNotice consequence="Results will update when you’re back." />
+      <Button label={resultsLabel(count)} onPress={onPress} />
+    </>
+  );
+}
+
+interface Props {
+  topic: SheetTopic;
+  visible: boolean;
+  onClose(): void;
+}
+
+/** Each choice takes effect at once, so the map behind shows what it does. */
+export function FiltersSheet({topic, visible, onClose}: Props) {
+  const setFilters = useSetFilters();
+  const [saving, setSaving] = useState(false);
+  const reset = (
+    <Button
+      label="Reset"
+      kind="plain"
+      small
+      onPress={() => setFilters(DEFAULT_FILTERS)}
+    />
+  );
+
+  return (
+    <>
+      <Sheet
+        visible={visible}
+        title={topic}
+        trailing={topic === 'Filters' ? reset : undefined}
+        footer={<ShowResults onPress={onClose} />}
+        onClose={onClose}>
+        {topic === 'Distance' && <DistanceSection title="How far?" />}
+        {topic === 'Category' && (
+          <CategorySection title="What are you after?" />
+        )}
+        {topic === 'Filters' && (
+          <>
+            <SavedFilterChips />
+            <DistanceSection title="Distance" />
+            <CategorySection title="Category" />
+            <ConditionSection />
+            <RecencySection />
+            <SaveFilterRow onPress={() => setSaving(true)} />
+          </>
+        )}
+      </Sheet>
+      {saving && <SaveFilterSheet onDone={() => setSaving(false)} />}
+    </>
+  );
+}

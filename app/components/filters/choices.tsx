@@ -1,0 +1,58 @@
+import {xor} from 'es-toolkit';
+import {StyleSheet} from 'react-native';
+import {RADIUS_KM} from '../../../contract/limits';
+import {categorySchema, type Category} from '../../../contract/posts';
+import {useIsPro} from '../../auth/me';
+import {CATEGORIES} from '../../ui';
+import {Choice} from './ChoiceGroup';
+import {radiusLabel} from './words';
+
+const RADII_KM = [1, 2, 5, 10, 25];
+
+interface Props<Value> {
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function RadiusChoices({value, onChange}: Props<number>) {
+  const isPro = useIsPro();
+  return RADII_KM.map(km => (
+    <Choice
+      key={km}
+      label={radiusLabel(km)}
+      selected={km === value}
+      locked={!isPro && km < RADIUS_KM.freeMin}
+      onPress={() => onChange(km)}
+    />
+  ));
+}
+
+/** None chosen means all. Without Pro, a choice replaces the last. */
+export function CategoryChoices({value, onChange}: Props<Category[]>) {
+  const isPro = useIsPro();
+  const role = isPro ? 'checkbox' : 'radio';
+  return (
+    <>
+      <Choice
+        label="All"
+        icon={value.length ? 'grid-outline' : 'grid'}
+        role={role}
+        selected={value.length === 0}
+        style={styles.third}
+        onPress={() => onChange([])}
+      />
+      {categorySchema.options.map(category => (
+        <Choice
+          key={category}
+          {...CATEGORIES[category]}
+          role={role}
+          selected={value.includes(category)}
+          style={styles.third}
+          onPress={() => onChange(isPro ? xor(value, [category]) : [category])}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({third: {minWidth: '32%'}});

@@ -1,0 +1,20 @@
+import type {IconName} from '../../ui';
+
+/** What Pro gives, as the paywall promises it and Pro status leads to it. */
+export const BENEFITS = {
+  alerts: {
+    icon: 'flash-outline',
+    label: 'Instant alerts',
+    hint: 'New finds near you, the second they’re up',
+  },
+  filters: {
+    icon: 'options-outline',
+    label: 'Finer filters',
+    hint: '1 or 2 km, several categories, condition and recency',
+  },
+  saved: {
+    icon: 'heart-outline',
+    label: 'Saved filters',
+    hint: 'Your favourite hunts, one tap away',
+  },
+} satisfies Record<string, {icon: IconName; label: string; hint: string}>;
