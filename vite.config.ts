@@ -57,7 +57,16 @@ const expoTypeImports: Plugin = {
   },
 };
 
-const plugins = [worklets, expoTypeImports];
+/** In development Expo looks for Metro's sockets. Vite does the reloading here. */
+const withoutMetroClient: Plugin = {
+  name: 'without-metro-client',
+  load: {
+    filter: {id: /\/expo\/src\/async-require\/setup\.ts$/},
+    handler: () => '',
+  },
+};
+
+const plugins = [worklets, expoTypeImports, withoutMetroClient];
 // Expo calls `eval` in code that the preview never runs.
 const checks = {eval: false, pluginTimings: false};
 

@@ -1,4 +1,4 @@
-import {range} from 'es-toolkit';
+import {inRange, range} from 'es-toolkit';
 import {
   BLOCK,
   BLOCKS_ACROSS,
@@ -34,7 +34,7 @@ export function cornersOf(plot: Plot): Spot[] {
   ];
 }
 
-export function parkOf(district: District): Plot & {name: string} {
+function parkOf(district: District): Plot & {name: string} {
   if (district.column === -1 && district.row === 0) {
     const name = 'Wrenmoor Park';
     return {name, district, along: 600, across: 0, length: 200, depth: 300};
@@ -55,13 +55,16 @@ export const PARKS = DISTRICTS.map(parkOf).filter(
   park => ![centreOf(park), ...cornersOf(park)].some(isWild),
 );
 
-function covers(park: Plot, block: Plot) {
-  return (
-    park.district === block.district &&
-    block.along >= park.along &&
-    block.along < park.along + park.length &&
-    block.across >= park.across &&
-    block.across < park.across + park.depth
+export function isParkland({
+  district,
+  along,
+  across,
+}: Omit<Plot, 'length' | 'depth'>): boolean {
+  return PARKS.some(
+    park =>
+      park.district === district &&
+      inRange(along - park.along, park.length) &&
+      inRange(across - park.across, park.depth),
   );
 }
 
@@ -73,4 +76,4 @@ export const BLOCKS: Plot[] = DISTRICTS.flatMap(district =>
     across: Math.floor(index / BLOCKS_ALONG) * BLOCK.depth,
     ...BLOCK,
   })),
-).filter(block => !PARKS.some(park => covers(park, block)));
+).filter(block => !isParkland(block));

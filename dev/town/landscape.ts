@@ -36,6 +36,7 @@ export const PATCHES: Patch[] = [
     centre: [-3000, -8600],
     radius: 2900,
   },
+  {name: 'Gundarra Range', kind: 'bush', centre: [-36_500, 4600], radius: 3100},
   {name: 'Lake Merrin', kind: 'water', centre: [1780, 1380], radius: 300},
   {name: 'Sallowby Bay', kind: 'water', centre: [8300, -2200], radius: 3900},
 ];

@@ -46,5 +46,5 @@ export const LOCATIONS = {
   ashvaneStreet: toPoint([-110, -96]),
   fernlockAvenue: toPoint([330, 104]),
   acrossTown: toPoint([2480, 2300]),
-  outOfTown: toPoint([-42_000, 9000]),
+  outOfTown: toPoint([-38_000, 10]),
 };

@@ -5,8 +5,10 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Kerbfind preview</title>
     <link rel="icon" href="./logo.svg" />
+    <link rel="stylesheet" href="./desk/desk.css" />
   </head>
   <body>
-    <iframe title="Phone" src="./phone.html" width="390" height="844"></iframe>
+    <div id="root"></div>
+    <script type="module" src="./desk/main.tsx"></script>
   </body>
 </html>

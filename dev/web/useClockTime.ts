@@ -1,5 +1,5 @@
 import {TZDate} from '@date-fns/tz';
-import {format} from 'date-fns';
+import {format} from 'date-fns/format';
 import {useSyncExternalStore} from 'react';
 import type {Clock} from '../../app/services/ports/clock';
 

@@ -2,6 +2,7 @@ export type Appearance = 'light' | 'dark';
 
 const light = {
   land: '#F1EEE7',
+  paddock: '#E7ECD9',
   building: '#E4DFD4',
   park: '#D3E9C7',
   bush: '#C9E3BD',
@@ -19,6 +20,7 @@ const light = {
 
 const dark: typeof light = {
   land: '#232426',
+  paddock: '#222925',
   building: '#2D2F32',
   park: '#20352A',
   bush: '#1E3327',

@@ -8,14 +8,17 @@ import type {
 import {townFeatures} from '../../town/features';
 import {MAP_PALETTES, type Appearance} from './palette';
 
-export const MAP_FONT = 'Inter Variable';
+export const MAP_FONT = 'Inter Medium';
 export const BUILDINGS = 'buildings';
 export const BUILDINGS_FROM_ZOOM = 14;
 
 /** A line's width in points across the town, in a suburb and in a street. */
 type Widths = [town: number, suburb: number, street: number];
 
-const townData = once(townFeatures);
+/** As a URL, so that MapLibre reads it in its worker and never copies it. */
+const townData = once(() =>
+  URL.createObjectURL(new Blob([JSON.stringify(townFeatures())])),
+);
 
 function ofKinds(id: string, kinds: string[], minzoom: number) {
   const filter: ExpressionSpecification = [
@@ -98,6 +101,8 @@ export function townStyle(appearance: Appearance): StyleSpecification {
       },
       stroke(['street', 'avenue'], colors.streetEdge, [0, 5, 46], 13.5),
       stroke(['street'], colors.street, [0.5, 3.6, 43], 9.5),
+      fill('paddock', colors.paddock),
+      stroke(['lane'], colors.street, [1, 4, 43]),
       fill('park', colors.park),
       stroke(['parkside'], colors.street, [0.5, 3.6, 43], 12),
       fill('bush', colors.bush),
@@ -108,7 +113,7 @@ export function townStyle(appearance: Appearance): StyleSpecification {
       stroke(['highway'], colors.highwayEdge, [2.8, 9, 72]),
       stroke(['highway'], colors.highway, [1.6, 7.2, 68]),
       fill('water', colors.water),
-      names(['street'], colors.streetName, 14.2, {
+      names(['streetName'], colors.streetName, 14.2, {
         ...alongTheLine,
         'symbol-spacing': 320,
         'text-padding': 14,

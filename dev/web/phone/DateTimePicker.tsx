@@ -1,5 +1,8 @@
 import {TZDate} from '@date-fns/tz';
-import {format, isValid, parse, set} from 'date-fns';
+import {format} from 'date-fns/format';
+import {isValid} from 'date-fns/isValid';
+import {parse} from 'date-fns/parse';
+import {set} from 'date-fns/set';
 import type {DateTimePickerProps} from '../../../app/services/ports/dateTimePicker';
 
 const INPUT_FORMATS = {date: 'yyyy-MM-dd', time: 'HH:mm'};

@@ -7,14 +7,11 @@ import {createStandInIdentity} from '../../standIns/identity';
 import {createSheets} from '../../standIns/sheets';
 import {loadMaps} from '../map';
 import {DateTimePicker} from './DateTimePicker';
+import {leaveAndReturn, setInFront} from './foreground';
 import {createLinks} from './links';
 import {createConnectivity, createSocketOpener} from './network';
 import {createNotificationCentre} from './notifications';
-import {
-  createPermissionPrompt,
-  setInFront,
-  type RequestPermission,
-} from './permissions';
+import {createPermissionPrompt, type RequestPermission} from './permissions';
 import {createPhotoFiles} from './photoFiles';
 import {createPhotoPicker} from './photoPicker';
 import {openPhoneStore, type PhoneStore} from './state';
@@ -101,5 +98,5 @@ export async function createPhone(id: string) {
     tokenStore,
   } satisfies Services;
 
-  return {services, store, sheets, notifications, setInFront};
+  return {services, store, sheets, notifications, setInFront, leaveAndReturn};
 }

@@ -1,11 +1,14 @@
+// First, because it must run before react-native-web does.
+import {followAppearance} from './appearance';
+
 import {createPortal} from 'react-dom';
 import {createRoot} from 'react-dom/client';
 import {createApp} from '../../../app/createApp';
 import {keepInSync} from '../../standIns/sync';
 import {Banner} from './Banner';
 import {createPhone} from './createPhone';
+import {returnFromSettingsOnChange} from './foreground';
 import {cutRequestsInAirplaneMode} from './network';
-import {returnFromSettingsOnChange} from './permissions';
 import {SystemBars} from './SystemBars';
 
 const phone = await createPhone(
@@ -13,6 +16,7 @@ const phone = await createPhone(
 );
 const {services, sheets, store} = phone;
 
+followAppearance(store);
 cutRequestsInAirplaneMode(store);
 returnFromSettingsOnChange(store);
 await keepInSync(services.clock, services.push);

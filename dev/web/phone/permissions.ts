@@ -47,32 +47,3 @@ export function createPermissionPrompt(
     return store.getState().permissions[name] === 'granted';
   };
 }
-
-/** An answer can be changed only in Settings, so the app then comes back to the front. */
-export function returnFromSettingsOnChange(store: PhoneStore): void {
-  const names = Object.keys(WISHES) as PermissionName[];
-  store.subscribe(({permissions}, {permissions: before}) => {
-    if (
-      names.some(
-        name =>
-          before[name] !== 'unasked' && before[name] !== permissions[name],
-      )
-    ) {
-      setInFront(false);
-      setInFront(true);
-    }
-  });
-}
-
-/** React Native's `AppState` follows the page's visibility. */
-export function setInFront(inFront: boolean): void {
-  if (inFront) {
-    Reflect.deleteProperty(document, 'visibilityState');
-  } else {
-    Object.defineProperty(document, 'visibilityState', {
-      value: 'hidden',
-      configurable: true,
-    });
-  }
-  document.dispatchEvent(new Event('visibilitychange'));
-}

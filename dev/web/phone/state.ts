@@ -7,14 +7,20 @@ import type {PushPermission} from '../../../app/services/ports/push';
 import type {PushMessage, PushTarget} from '../../../contract/push';
 import {LOCATIONS, TOWN_TIME_ZONE} from '../../town/plan';
 
-export type PermissionName =
-  'location' | 'photos' | 'calendar' | 'notifications';
+export const PERMISSION_NAMES = [
+  'location',
+  'photos',
+  'calendar',
+  'notifications',
+] as const;
+export type PermissionName = (typeof PERMISSION_NAMES)[number];
 
 /** All that a stand-in phone remembers, apart from the app's own storage. */
 export interface PhoneState {
   /** Draws the status bar and the home bar, and keeps the app clear of them. */
   framed: boolean;
   showsBanners: boolean;
+  appearance: 'auto' | 'light' | 'dark';
   airplaneMode: boolean;
   storeReachable: boolean;
   /** Null while there is no signal from the satellites. */
@@ -36,6 +42,7 @@ export const GOOD_FIX = {accuracyM: 8, ageMs: 0};
 const newPhone = (): PhoneState => ({
   framed: true,
   showsBanners: true,
+  appearance: 'auto',
   airplaneMode: false,
   storeReachable: true,
   fix: {...LOCATIONS.ashvaneStreet, ...GOOD_FIX},
