@@ -48,7 +48,7 @@ export function StreetScene() {
     <>
       <Svg
         width="100%"
-        height="100%"
+        height="99%"
         viewBox={`0 0 ${SCENE.width} ${SCENE.height}`}
         preserveAspectRatio="xMidYMid slice"
         style={StyleSheet.absoluteFill}>

@@ -25,8 +25,8 @@ export interface Database {
   ): Promise<Result>;
 }
 
-// Lost connections, deadlocks, exhausted resources, shutdowns and time-outs.
-const PASSING_FAULTS = /^(08|40|53|57)/;
+// Lost or refused connections, deadlocks, exhausted resources, shutdowns and time-outs.
+const PASSING_FAULTS = /^(08|28|3D|40|53|55|57)/;
 
 function rethrowOutage(error: unknown): never {
   throw unavailable('Kerbfind', error);

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import {publicRoute} from '../../http/route';
+import {freeAbandonedJobs} from '../../jobs/queue';
 import type {Feature} from '../feature';
 
 export const health: Feature = {
@@ -8,4 +9,5 @@ export const health: Feature = {
       await db.run(sql`select`);
     }),
   ],
+  sweeps: [freeAbandonedJobs],
 };
