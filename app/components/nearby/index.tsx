@@ -1,3 +1,4 @@
 import type {AppFeature} from '../../navigation/feature';
+import {NearbyScreen} from './NearbyScreen';
 
-export const nearby: AppFeature = {};
+export const nearby: AppFeature = {Tab: NearbyScreen};

@@ -1,0 +1,52 @@
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {TEXT_LIMITS} from '../../../contract/limits';
+import {makeStyles, SPACE} from '../../styles';
+import {Inline, MapListSwitch, SearchField, type MapOrList} from '../../ui';
+import {FilterBar} from '../filters/FilterBar';
+
+interface Props {
+  view: MapOrList;
+  keywords: string;
+  onViewChange(view: MapOrList): void;
+  onKeywordsChange(keywords: string): void;
+}
+
+/** Floats over the map, and is a white band over the list. */
+export function NearbyHeader({view, keywords, ...props}: Props) {
+  const styles = useStyles();
+  const paddingTop = useSafeAreaInsets().top + SPACE.sm;
+  const floating = view === 'map';
+  return (
+    <View style={[styles.header, !floating && styles.band, {paddingTop}]}>
+      <Inline style={styles.searchRow}>
+        <SearchField
+          label="Search free things"
+          value={keywords}
+          maxLength={TEXT_LIMITS.keywords.max}
+          floating={floating}
+          style={styles.field}
+          onChangeText={props.onKeywordsChange}
+        />
+        <MapListSwitch
+          value={view}
+          floating={floating}
+          onChange={props.onViewChange}
+        />
+      </Inline>
+      <FilterBar floating={floating} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  header: {zIndex: 1, gap: SPACE.xs, pointerEvents: 'box-none'},
+  band: {
+    paddingBottom: SPACE.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  searchRow: {paddingHorizontal: SPACE.lg},
+  field: {flex: 1},
+}));

@@ -1,0 +1,58 @@
+import {hashKey} from '@tanstack/react-query';
+import {omit} from 'es-toolkit';
+import {useRef} from 'react';
+import type {Point} from '../../../contract/geo';
+import type {Item} from '../../../contract/items';
+import type {ItemSearch} from '../../../contract/nearby';
+import {MapNote} from '../map/MapNote';
+import {MapStatus} from '../map/MapStatus';
+import {PinMap, type PinMapHandle} from '../map/PinMap';
+import type {SearchArea} from '../map/useSearchArea';
+import {LocationBanner} from '../places/LocationBanner';
+import {NewNearbyPill} from './NewNearbyPill';
+import {PostButton} from './PostButton';
+import {SpotItems} from './SpotItems';
+import type {LiveItemMap} from './useItemMap';
+import {useMapPoints} from './useMapPoints';
+import {useNothingFound} from './useNothingFound';
+
+interface Props {
+  area: SearchArea;
+  search: ItemSearch;
+  from: Point;
+  whole: LiveItemMap;
+  listed: readonly Item[];
+}
+
+export function NearbyMap({area, search, from, whole, listed}: Props) {
+  const map = useRef<PinMapHandle>(null);
+  const points = useMapPoints(search, whole, area.region);
+  const nothingFound = useNothingFound(search.q);
+  const isAnswered = Boolean(whole.query.data);
+
+  return (
+    <PinMap
+      ref={map}
+      area={area}
+      circle={search}
+      points={points}
+      subject={isAnswered ? hashKey([omit(search, ['lat', 'lng'])]) : null}
+      noun="free thing"
+      notices={
+        <>
+          <LocationBanner />
+          <MapStatus query={whole.query} />
+          <NewNearbyPill
+            key={hashKey([search])}
+            onShow={point => map.current?.show(point)}
+          />
+        </>
+      }
+      action={<PostButton />}
+      note={isAnswered && points.length === 0 && <MapNote {...nothingFound} />}
+      renderSpot={spot => (
+        <SpotItems spot={spot} search={search} from={from} known={listed} />
+      )}
+    />
+  );
+}
