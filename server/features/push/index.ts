@@ -1,5 +1,5 @@
 import type {Feature} from '../feature';
 import {routes} from './routes';
-import {sendPush} from './service';
+import {sendPushes} from './service';
 
-export const push: Feature = {routes, jobs: [sendPush]};
+export const push: Feature = {routes, jobs: [sendPushes]};

@@ -28,9 +28,9 @@ export function findPushableSessions(db: Database, userIds: string[]) {
     where user_id = any(${userIds}) and push_token is not null`);
 }
 
-export async function findPushToken(db: Database, sessionId: string) {
-  const session = await db.first<{push_token: string | null}>(
-    sql`select push_token from sessions where id = ${sessionId}`,
+export async function findPushTokens(db: Database, sessionIds: string[]) {
+  const sessions = await db.rows<{id: string; push_token: string | null}>(
+    sql`select id, push_token from sessions where id = any(${sessionIds})`,
   );
-  return session?.push_token;
+  return new Map(sessions.map(({id, push_token}) => [id, push_token]));
 }
