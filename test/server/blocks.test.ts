@@ -79,3 +79,11 @@ it('is silent, and ends only the handovers that it hides', async () => {
   expect((await giver.get(`/items/${named.id}`)).reserved).toBe(false);
   expect((await giver.get(`/items/${first.id}`)).reserved).toBe(true);
 });
+
+it('doesn’t give an anonymous blocker away by ending their named handovers too', async () => {
+  const {giver, finder, named, first, reserve} = await giverWithThreePosts();
+  await reserve(named);
+  await giver.post(`/threads/${(await reserve(first)).id}/block`);
+  expect((await finder.get(`/items/${first.id}`)).reserved).toBe(false);
+  expect((await finder.get(`/items/${named.id}`)).reserved).toBe(true);
+});

@@ -10,6 +10,8 @@ export interface Author {
   userId: string | null;
   /** The post on which they are anonymous, if they are. */
   anonymousOn: string | null;
+  /** Who the viewer appears to be, where they met this author. */
+  viewerPersona: string;
 }
 
 /** Ignores blocks, so that what was blocked can still be reported. */
@@ -51,5 +53,10 @@ export async function requireAuthor(
     throw new Problem('not_allowed', 'You can’t report or block yourself.');
   }
   const anonymous = post?.anonymous && post.owner_id === userId;
-  return {userId, anonymousOn: anonymous ? post.id : null};
+  const {id} = call.viewer;
+  return {
+    userId,
+    anonymousOn: anonymous ? post.id : null,
+    viewerPersona: post?.owner_id === id ? post.persona_id : id,
+  };
 }

@@ -25,15 +25,19 @@ export function findCounterpart({db, viewer}: Call, threadId: string) {
     from thread_sides where id = ${threadId} and user_id = ${viewer.id}`);
 }
 
-/** The viewer's threads that a block of this author would hide. */
+/**
+ * The threads between these two personas. Ending a handover in any other as well
+ * would show that an anonymous poster and a named person are one.
+ */
 export function findThreadsWith(
   {db, viewer}: Call,
-  {userId, anonymousOn}: Author,
+  {userId, anonymousOn, viewerPersona}: Author,
 ) {
   return db.rows<{id: string}>(sql`
     select side.id from thread_sides side join posts on posts.id = parent_id
     where user_id = ${viewer.id} and counterpart_id = ${userId}
-      and case when owns_post then counterpart_id else persona_id end = ${anonymousOn ?? userId}`);
+      and case when owns_post then counterpart_id else persona_id end = ${anonymousOn ?? userId}
+      and case when owns_post then persona_id else user_id end = ${viewerPersona}`);
 }
 
 export function saveReport(
