@@ -1,5 +1,7 @@
 import type {AppFeature} from '../../navigation/feature';
 import {RISES, Stack} from '../../navigation/stack';
+import {useAlertsFollowPhone} from './alerts/alertRule';
+import {AlertSettingsScreen} from './alerts/AlertSettingsScreen';
 import {PaywallScreen} from './paywall/PaywallScreen';
 import {ProStatusScreen} from './ProStatusScreen';
 import {useLapseWatch} from './useLapseWatch';
@@ -8,6 +10,7 @@ import {usePurchaseSync} from './usePurchaseSync';
 function Effects() {
   usePurchaseSync();
   useLapseWatch();
+  useAlertsFollowPhone();
   return null;
 }
 
@@ -17,6 +20,7 @@ export const pro: AppFeature = {
     <Stack.Group>
       <Stack.Screen name="Paywall" component={PaywallScreen} options={RISES} />
       <Stack.Screen name="ProStatus" component={ProStatusScreen} />
+      <Stack.Screen name="AlertSettings" component={AlertSettingsScreen} />
     </Stack.Group>
   ),
 };
