@@ -1,15 +1,6 @@
-import {StyleSheet} from 'react-native';
 import type {ScreenProps} from '../../navigation/routes';
 import {useNow} from '../../services/useNow';
-import {SPACE, TARGET} from '../../styles';
-import {
-  EmptyState,
-  Header,
-  Notice,
-  QueryFallback,
-  Screen,
-  Text,
-} from '../../ui';
+import {EmptyState, Header, Notice, QueryFallback, Screen} from '../../ui';
 import {ChatList} from '../inbox/ChatList';
 import {CommentComposer} from './CommentComposer';
 import {CommentMenu} from './CommentMenu';
@@ -32,18 +23,7 @@ export function CommentsScreen({route, navigation}: ScreenProps<'Comments'>) {
   return (
     <Screen
       plain
-      header={
-        <Header title="Comments">
-          <Text
-            variant="detail"
-            color="muted"
-            numberOfLines={1}
-            centred
-            style={styles.subtitle}>
-            {post.title}
-          </Text>
-        </Header>
-      }
+      header={<Header title="Comments" subtitle={post.title} />}
       footer={
         post.open ? (
           <CommentComposer
@@ -93,7 +73,3 @@ export function CommentsScreen({route, navigation}: ScreenProps<'Comments'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  subtitle: {marginTop: -SPACE.lg, marginHorizontal: TARGET},
-});

@@ -11,6 +11,7 @@ import type {
   CommentParent,
 } from '../../../contract/comments';
 import {api} from '../../services/api/client';
+import {hasCode} from '../../services/api/errors';
 import {BY_CURSOR} from '../../services/api/paging';
 import {useLiveSubscription} from '../../services/live/hooks';
 import {livePages, patchQuery} from '../inbox/livePages';
@@ -41,7 +42,8 @@ export function useComments(post: CommentParent) {
     () => commentPages.entriesOf(query.data).reverse(),
     [query.data],
   );
-  return {query, comments, summary: query.data?.pages[0]};
+  const isGone = hasCode(query.error, 'not_found');
+  return {query, comments, summary: isGone ? undefined : query.data?.pages[0]};
 }
 
 export function storeNewComment(queryClient: QueryClient, comment: Comment) {

@@ -11,15 +11,20 @@ const SCREENS = {
   request: 'RequestMatches',
 } as const;
 
-/** The post in a header. It leads to the post's own screen, where there is one. */
-export function PostStrip(props: ComponentProps<typeof PostSummary>) {
+interface Props extends ComponentProps<typeof PostSummary> {
+  /** In place of opening the post's own screen. */
+  onPress?(): void;
+}
+
+/** A post that is gone leads nowhere, and nor does a neighbour's request, which has no screen. */
+export function PostStrip({onPress, ...props}: Props) {
   const {post, mine, parent_type: type, parent_id: id} = props.thread;
   const navigation = useNavigation();
   const summary = <PostSummary {...props} />;
   return post && (mine || type !== 'request') ? (
     <Touchable
       style={styles.strip}
-      onPress={() => navigation.navigate(SCREENS[type], {id})}>
+      onPress={onPress ?? (() => navigation.navigate(SCREENS[type], {id}))}>
       {summary}
       <Icon name="chevron-forward" size={17} color="muted" />
     </Touchable>

@@ -47,6 +47,12 @@ export function storeThread(queryClient: QueryClient, thread: Thread): void {
   storeAsker(queryClient, thread);
 }
 
+/** A step also changes the messages, which must show even if the socket is down. */
+export function storeHandoverStep(queryClient: QueryClient, thread: Thread) {
+  storeThread(queryClient, thread);
+  void queryClient.invalidateQueries(messagesQuery(thread.id));
+}
+
 export function storeUnreadCount(
   queryClient: QueryClient,
   unread_count: number,

@@ -18,10 +18,9 @@ export function patchQuery<Data>(
   const apply = () =>
     queryClient.setQueryData<Data>([...queryKey], data => data && change(data));
   apply();
-  if (queryClient.isFetching({queryKey})) {
-    void queryClient
-      .refetchQueries({queryKey}, {cancelRefetch: false})
-      .then(apply);
+  const query = queryClient.getQueryCache().find({queryKey});
+  if (query?.state.fetchStatus === 'fetching') {
+    void Promise.allSettled([query.promise]).then(apply);
   }
 }
 

@@ -109,5 +109,5 @@ export function HandoverActions({thread, post, tucked}: Props) {
 
 const styles = StyleSheet.create({
   actions: {rowGap: 0, marginBottom: -2},
-  action: {flexGrow: 1, minWidth: '45%'},
+  action: {flexGrow: 1, minWidth: '48.5%'},
 });

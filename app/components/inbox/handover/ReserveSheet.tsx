@@ -18,7 +18,7 @@ import {
   Text,
   ToggleRow,
 } from '../../../ui';
-import {storeThread} from '../cache';
+import {storeHandoverStep} from '../cache';
 
 interface Props {
   thread: Thread;
@@ -42,7 +42,7 @@ export function ReserveSheet({thread, visible, onClose}: Props) {
       api.put<Thread>(`/threads/${thread.id}/reservation`, wanted),
     meta: {showsOwnError: true},
     onSuccess(reserved) {
-      storeThread(queryClient, reserved);
+      storeHandoverStep(queryClient, reserved);
       onClose();
     },
   });
@@ -58,7 +58,7 @@ export function ReserveSheet({thread, visible, onClose}: Props) {
       title={`Reserve for ${nameOf(thread.person)}`}
       footer={
         <Button
-          label="Reserve it"
+          label={reservation ? 'Save' : 'Reserve it'}
           busy={isPending}
           onPress={() => mutate(chosen)}
         />

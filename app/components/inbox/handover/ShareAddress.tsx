@@ -4,25 +4,26 @@ import type {Message} from '../../../../contract/messages';
 import type {Place} from '../../../../contract/places';
 import {nameOf} from '../../../../contract/posts';
 import type {Thread} from '../../../../contract/threads';
-import {useMe} from '../../../auth/me';
 import {api} from '../../../services/api/client';
 import {Chip} from '../../../ui';
 import {itemQuery} from '../../items/queries';
 import {PlacePicker} from '../../places/PlacePicker';
+import {useHome} from '../../places/useOrigin';
 import {storeSentMessage} from '../cache';
 
 /** Where the item is, or else the giver's home location. */
 function useLikelyPlace({parent_type, parent_id}: Thread) {
-  const {home_lat, home_lng} = useMe();
+  const home = useHome();
   const {data: item, isLoading} = useQuery({
     ...itemQuery(parent_id),
     enabled: parent_type === 'item',
   });
-  const [lat, lng] = item ? [item.lat, item.lng] : [home_lat, home_lng];
-  const place =
-    lat === null || lng === null
-      ? null
-      : {lat, lng, address: item?.address ?? ''};
+  const point = item ?? home;
+  const place = point && {
+    lat: point.lat,
+    lng: point.lng,
+    address: item?.address ?? '',
+  };
   return {place, isLoading};
 }
 

@@ -3,7 +3,7 @@ import {nameOf} from '../../../../contract/posts';
 import type {Thread} from '../../../../contract/threads';
 import {api} from '../../../services/api/client';
 import {confirm} from '../../../ui';
-import {storeThread} from '../cache';
+import {storeHandoverStep} from '../cache';
 
 function useConfirmedRemoval(
   path: string,
@@ -12,7 +12,7 @@ function useConfirmedRemoval(
   const queryClient = useQueryClient();
   const {mutate, isPending} = useMutation({
     mutationFn: () => api.delete<Thread>(path),
-    onSuccess: thread => storeThread(queryClient, thread),
+    onSuccess: thread => storeHandoverStep(queryClient, thread),
   });
   async function ask() {
     if (await confirm({...question, destructive: true})) {

@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {nameOf} from '../../../../contract/posts';
 import type {Thread} from '../../../../contract/threads';
-import {dotted} from '../../../format/words';
 import {SPACE} from '../../../styles';
 import {Avatar, Badge, Inline} from '../../../ui';
 import type {Moments} from '../useMoments';
@@ -30,11 +29,7 @@ export function AskerRow({thread, moments, when}: Props) {
       {(reservation || shared_place) && (
         <Inline wrap gap={SPACE.xs} style={styles.badges}>
           {reservation && (
-            <Badge
-              label={dotted('Reserved', pickup)}
-              icon="bookmark"
-              tone="amber"
-            />
+            <Badge label={pickup ?? 'Reserved'} icon="bookmark" tone="amber" />
           )}
           {shared_place && (
             <Badge label="Address shared" icon="location" tone="blue" />

@@ -2,13 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {nameOf} from '../../../../contract/posts';
 import {makeStyles, RADIUS, SPACE} from '../../../styles';
-import {Avatar, Icon, Inline, Text, Touchable} from '../../../ui';
-import {
-  PostStateBadge,
-  PostSummary,
-  PostThumbnail,
-  postTitleOf,
-} from '../PostSummary';
+import {Avatar, Inline, Text} from '../../../ui';
+import {PostStrip} from '../PostStrip';
+import {PostStateBadge, PostThumbnail, postTitleOf} from '../PostSummary';
 import {postOf} from '../queries';
 import type {Moments} from '../useMoments';
 import {AskerRow} from './AskerRow';
@@ -31,13 +27,12 @@ export function InboxEntry({row, moments}: {row: InboxRow; moments: Moments}) {
         endsGroup && styles.bottom,
       ]}>
       {type === 'post' && (
-        <Touchable
-          accessibilityHint="Lists people in the order that they wrote"
-          style={styles.post}
-          onPress={() => navigation.navigate('Askers', postOf(thread))}>
-          <PostSummary thread={thread} />
-          <Icon name="chevron-forward" size={17} color="muted" />
-        </Touchable>
+        <View style={styles.post}>
+          <PostStrip
+            thread={thread}
+            onPress={() => navigation.navigate('Askers', postOf(thread))}
+          />
+        </View>
       )}
       {type === 'asker' && (
         <AskerRow thread={thread} moments={moments} when={when} />
@@ -70,11 +65,6 @@ const useStyles = makeStyles(colors => ({
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },
-  post: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.xs,
-    paddingVertical: SPACE.md,
-  },
+  post: {paddingVertical: 10},
   person: {marginTop: 2},
 }));

@@ -18,6 +18,9 @@ import type {Outbox} from './useOutbox';
 
 const draftSchema = z.string();
 
+/** A longer name would wrap in the empty box. */
+const SHORT_NAME = 16;
+
 interface Props {
   thread: Thread;
   messages: Message[];
@@ -44,6 +47,7 @@ export function ThreadFooter({thread, messages, outbox}: Props) {
     ...messages.filter(({mine}) => mine),
     ...outbox.unsent,
   ]);
+  const name = nameOf(thread.person);
   const hasHome = isGiverIn(thread) && thread.post?.location_type !== 'kerb';
   return (
     <>
@@ -71,10 +75,10 @@ export function ThreadFooter({thread, messages, outbox}: Props) {
           ))}
       </ScrollView>
       <Composer
-        label={`Message ${nameOf(thread.person)}`}
+        label={`Message ${name}`}
         placeholder={
-          thread.person
-            ? `Message ${thread.person.display_name.split(' ')[0]}`
+          thread.person && name.length <= SHORT_NAME
+            ? `Message ${name}`
             : 'Write a message'
         }
         limit={TEXT_LIMITS.message}

@@ -1,10 +1,13 @@
 import {StyleSheet, View} from 'react-native';
+import {useOnline} from '../../../services/useOnline';
 import {SPACE} from '../../../styles';
 import {Button, confirm, FieldError, Inline, Text} from '../../../ui';
 import {Bubble} from './Bubble';
 import type {Outbox, Unsent} from './useOutbox';
 
 export function UnsentRow({unsent, outbox}: {unsent: Unsent; outbox: Outbox}) {
+  const online = useOnline();
+
   async function askToDelete() {
     const sure = await confirm({
       title: 'Delete this message?',
@@ -34,6 +37,7 @@ export function UnsentRow({unsent, outbox}: {unsent: Unsent; outbox: Outbox}) {
             label="Retry"
             kind="plain"
             small
+            disabled={!online}
             onPress={() => outbox.retry(unsent)}
           />
         </Inline>

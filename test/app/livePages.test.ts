@@ -1,0 +1,60 @@
+import {QueryClient} from '@tanstack/react-query';
+import {chunk, sortBy} from 'es-toolkit';
+import fc from 'fast-check';
+import {expect, it, vi} from 'vitest';
+import {livePages, patchQuery} from '../../app/components/inbox/livePages';
+
+const pages = livePages('rows', row => row.at);
+const rowAt = (id, second) => ({
+  id: String(id),
+  at: new Date(second * 1000).toISOString(),
+});
+const newestFirst = rows => sortBy(rows, ['at']).reverse();
+
+it('keeps the loaded pages a true beginning of the whole list', () => {
+  const seconds = fc.uniqueArray(fc.nat(999), {minLength: 2, maxLength: 20});
+  fc.assert(
+    fc.property(
+      seconds,
+      fc.nat(25),
+      fc.integer({min: 1, max: 7}),
+      ([second, ...rest], id, loaded) => {
+        const before = newestFirst(rest.map((at, index) => rowAt(index, at)));
+        const all = chunk(before, 3).map((rows, index, {length}) => ({
+          rows,
+          next_cursor: index < length - 1 ? rows.at(-1).at : null,
+        }));
+        const list = {pages: all.slice(0, loaded), pageParams: []};
+        const changed = rowAt(id, second);
+        const after = newestFirst([
+          ...before.filter(row => row.id !== changed.id),
+          changed,
+        ]);
+        const reach = list.pages.at(-1).next_cursor ?? '';
+
+        const patched = pages.upsert(list, changed);
+        expect(pages.entriesOf(patched)).toEqual(
+          after.filter(row => row.at >= reach),
+        );
+        expect(pages.entriesOf(pages.upsert(patched, changed))).toEqual(
+          pages.entriesOf(patched),
+        );
+      },
+    ),
+    {numRuns: 500},
+  );
+});
+
+it('keeps a change that a fetch under way has missed', async () => {
+  const queryClient = new QueryClient();
+  const queryKey = ['count'];
+  let answer;
+  const queryFn = vi.fn(() => new Promise(resolve => (answer = resolve)));
+  const fetching = queryClient.fetchQuery({queryKey, queryFn});
+
+  patchQuery(queryClient, queryKey, () => 'newer');
+  answer('older');
+  await fetching;
+  await expect.poll(() => queryClient.getQueryData(queryKey)).toBe('newer');
+  expect(queryFn).toHaveBeenCalledOnce();
+});
