@@ -108,12 +108,8 @@ export interface LocalEvent extends Point {
   mine: boolean;
 }
 
-/** The answer of `GET /events/map`: the soonest events that haven't ended. */
-export interface EventMap {
-  events: LocalEvent[];
-  /** Later events were left off. */
-  truncated: boolean;
-}
+/** A busier circle's map shows the soonest. Its list still has them all. */
+export const MOST_EVENTS_ON_MAP = 200;
 
 export type EventClientFrame = FeedClientFrame<'event'>;
 export type EventServerFrame = FeedServerFrame<'event', LocalEvent>;

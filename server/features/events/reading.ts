@@ -1,5 +1,9 @@
 import sql from 'sql-template-tag';
-import type {EventMap, EventSearch, LocalEvent} from '../../../contract/events';
+import {
+  MOST_EVENTS_ON_MAP,
+  type EventSearch,
+  type LocalEvent,
+} from '../../../contract/events';
 import type {Page} from '../../../contract/fields';
 import type {Point} from '../../../contract/geo';
 import type {Call} from '../../context';
@@ -10,8 +14,6 @@ import {hasBlocked} from '../posts/visibility';
 import {findEvents, findOwnEvents, type EventRow} from './queries';
 import {findEventPage, findSoonestEvents} from './search';
 import {eventView} from './views';
-
-const MOST_ON_MAP = 200;
 
 function viewFor({viewer, now}: Call, origin?: Point | null) {
   return (event: EventRow) =>
@@ -42,14 +44,16 @@ export async function listEvents(
 export async function mapEvents(
   call: Call,
   search: EventSearch,
-): Promise<EventMap> {
+): Promise<Page<'events', LocalEvent>> {
   requireTierFor(call, search);
   const notOver = sql`ends_at > ${call.now}`;
-  const rows = await findSoonestEvents(call, search, notOver, MOST_ON_MAP + 1);
-  return {
-    events: rows.slice(0, MOST_ON_MAP).map(viewFor(call, search)),
-    truncated: rows.length > MOST_ON_MAP,
-  };
+  const rows = await findSoonestEvents(
+    call,
+    search,
+    notOver,
+    MOST_EVENTS_ON_MAP,
+  );
+  return {events: rows.map(viewFor(call, search)), next_cursor: null};
 }
 
 export async function listOwnEvents(

@@ -19,8 +19,7 @@ function answersRequest(now: Date) {
   return sql`
     items.category = requests.category and items.title_words && requests.match_words
     and items.owner_id <> requests.owner_id and requests.status = 'open'
-    and items.status = 'active' and items.expires_at > ${now}
-    and not items.hidden and not items.author_hidden`;
+    and items.listed and items.expires_at > ${now}`;
 }
 
 export async function findMatchingItems(
@@ -34,7 +33,6 @@ export async function findMatchingItems(
     with matches as materialized (
       select items.id, items.created_at from requests, items
       where requests.id = ${request.id} and ${answersRequest(call.now)}
-        and items.category = ${request.category}
         and ${withinCircle('items', around(request))}
         and not ${blockedBy(call.viewer.id, 'items')})
     select id from matches where true ${pageByTime(age, 'desc', cursor)}`);

@@ -1,0 +1,21 @@
+import {StyleSheet} from 'react-native';
+import {SPACE} from '../../styles';
+import {OfflineNotice} from '../../ui';
+import {LocationBanner} from '../places/LocationBanner';
+
+/** Says why what follows may not be fresh, or not around the phone. */
+export function AreaNotices({plural}: {plural: string}) {
+  return (
+    <>
+      <OfflineNotice
+        consequence={`These ${plural} may have changed.`}
+        style={styles.notice}
+      />
+      <LocationBanner style={styles.notice} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {marginHorizontal: SPACE.lg, marginTop: SPACE.sm},
+});

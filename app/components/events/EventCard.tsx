@@ -1,0 +1,102 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {LocalEvent} from '../../../contract/events';
+import {distanceMetres, type Point} from '../../../contract/geo';
+import {formatDistance} from '../../format/distance';
+import {formatIn} from '../../format/time';
+import {dotted} from '../../format/words';
+import {useNow} from '../../services/useNow';
+import {useServices} from '../../services/useServices';
+import {SPACE, TARGET} from '../../styles';
+import {Card, Icon, IconButton, Inline, Text, Touchable} from '../../ui';
+import {DateTile} from './DateTile';
+import {EventBadges} from './EventBadges';
+import {formatHours, isStillOn, zoneNote} from './eventTimes';
+import {useEventCalendar} from './useEventCalendar';
+
+const TRAILING_SUBURB = /,[^,\d]*$/;
+
+interface Props {
+  event: LocalEvent;
+  origin?: Point | null;
+  /** Names the month, where no day heading does. */
+  dated?: boolean;
+  /** The host's buttons, in place of Add to calendar. */
+  actions?: ReactNode;
+}
+
+function CalendarButton({event}: {event: LocalEvent}) {
+  const {added, add} = useEventCalendar(event);
+  return (
+    <IconButton
+      icon={added ? 'checkmark' : 'calendar-outline'}
+      label={`${added ? 'Added' : 'Add'} to calendar: ${event.title}`}
+      kind="tinted"
+      tone={added ? 'green' : 'action'}
+      style={styles.calendar}
+      onPress={add}
+    />
+  );
+}
+
+export function EventCard({event, origin, dated, actions}: Props) {
+  const navigation = useNavigation();
+  const {clock} = useServices();
+  const stillOn = isStillOn(event, useNow());
+  const offersCalendar = stillOn && !actions;
+  const when = dotted(
+    dated && formatIn(event.time_zone, event.starts_at, 'd MMM'),
+    formatHours(event),
+    zoneNote(event, clock.timeZone()),
+  );
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        style={styles.summary}
+        onPress={() => navigation.navigate('EventDetail', {id: event.id})}>
+        <DateTile event={event} />
+        <View style={styles.words}>
+          <EventBadges event={event} saysUpcoming={Boolean(actions)} />
+          <Text
+            variant="heading"
+            color={stillOn ? 'text' : 'muted'}
+            numberOfLines={2}>
+            {event.title}
+          </Text>
+          <View style={[styles.facts, offersCalendar && styles.besideButton]}>
+            <Inline gap={5}>
+              <Icon name="time-outline" size={14} color="muted" />
+              <Text variant="detail" color="muted">
+                {when}
+              </Text>
+            </Inline>
+            <Inline gap={5}>
+              <Icon name="location-outline" size={14} color="muted" />
+              <Text variant="detail" color="muted" numberOfLines={1}>
+                {event.address.replace(TRAILING_SUBURB, '')}
+              </Text>
+              {origin && (
+                <Text variant="detail" color="muted" style={styles.distance}>
+                  {`· ${formatDistance(distanceMetres(origin, event))}`}
+                </Text>
+              )}
+            </Inline>
+          </View>
+        </View>
+      </Touchable>
+      {offersCalendar && <CalendarButton key={event.id} event={event} />}
+      {actions}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {padding: 0},
+  summary: {flexDirection: 'row', gap: SPACE.md, padding: SPACE.md},
+  words: {flex: 1, gap: 5},
+  facts: {gap: 3},
+  besideButton: {paddingRight: TARGET + SPACE.xs},
+  distance: {flexShrink: 0},
+  calendar: {position: 'absolute', right: SPACE.md, bottom: SPACE.md},
+});

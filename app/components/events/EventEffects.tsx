@@ -1,0 +1,9 @@
+import {useLiveFrame} from '../../services/live/hooks';
+import {useStoreEvent} from './queries';
+
+export function EventEffects() {
+  const store = useStoreEvent();
+  useLiveFrame('event.created', ({event}) => store(event));
+  useLiveFrame('event.updated', ({event}) => store(event));
+  return null;
+}

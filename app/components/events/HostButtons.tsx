@@ -1,0 +1,65 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import type {LocalEvent} from '../../../contract/events';
+import {api} from '../../services/api/client';
+import {useOnline} from '../../services/useOnline';
+import {Button, confirm, Inline, showToast} from '../../ui';
+import {useStoreEvent} from './queries';
+
+interface Props {
+  event: LocalEvent;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function HostButtons({event, style}: Props) {
+  const navigation = useNavigation();
+  const store = useStoreEvent();
+  const online = useOnline();
+  const cancel = useMutation({
+    mutationFn: (id: string) => api.post<LocalEvent>(`/events/${id}/cancel`),
+    onSuccess(cancelled) {
+      store(cancelled);
+      showToast('Your event is cancelled');
+    },
+  });
+
+  async function askToCancel() {
+    const sure = await confirm({
+      title: 'Cancel this event?',
+      message:
+        'We’ll tell everyone who commented or added it to their calendar. This can’t be undone.',
+      confirmLabel: 'Yes, cancel it',
+      cancelLabel: 'Keep it',
+      destructive: true,
+    });
+    if (sure) {
+      cancel.mutate(event.id);
+    }
+  }
+
+  return (
+    <Inline style={style}>
+      <Button
+        label="Edit"
+        icon="create-outline"
+        kind="outline"
+        small
+        style={styles.button}
+        onPress={() => navigation.navigate('PostEvent', {editId: event.id})}
+      />
+      <Button
+        label="Cancel event"
+        icon="close-circle-outline"
+        kind="outline"
+        small
+        busy={cancel.isPending}
+        disabled={!online}
+        style={styles.button}
+        onPress={askToCancel}
+      />
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({button: {flex: 1}});

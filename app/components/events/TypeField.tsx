@@ -1,0 +1,59 @@
+import {useController} from 'react-hook-form';
+import {View} from 'react-native';
+import {EVENT_TYPE_LABELS, eventTypeSchema} from '../../../contract/events';
+import {makeStyles, RADIUS, SPACE} from '../../styles';
+import {FieldError, Icon, Text, Touchable} from '../../ui';
+import {FieldAnchor} from '../posts/FieldAnchor';
+import type {EventFormValues} from './eventForm';
+import {EVENT_LOOKS} from './eventKinds';
+
+export function TypeField() {
+  const styles = useStyles();
+  const {field, fieldState} = useController<EventFormValues, 'type'>({
+    name: 'type',
+  });
+  return (
+    <FieldAnchor ref={field.ref}>
+      <Text variant="label">What’s on?</Text>
+      <View role="radiogroup" aria-label="What’s on?" style={styles.grid}>
+        {eventTypeSchema.options.map(type => {
+          const chosen = type === field.value;
+          const {icon, tone} = EVENT_LOOKS[type];
+          return (
+            <Touchable
+              key={type}
+              role="radio"
+              aria-checked={chosen}
+              style={[styles.tile, chosen && styles.chosen]}
+              onPress={() => field.onChange(type)}>
+              <Icon
+                name={chosen ? 'checkmark-circle' : icon}
+                color={chosen ? 'action' : tone}
+              />
+              <Text strong color={chosen ? 'action' : 'text'}>
+                {EVENT_TYPE_LABELS[type]}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+      <FieldError message={fieldState.error?.message} />
+    </FieldAnchor>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm},
+  tile: {
+    flexBasis: '45%',
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    padding: SPACE.md,
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  chosen: {borderColor: colors.action, backgroundColor: colors.actionTint},
+}));

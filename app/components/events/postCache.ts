@@ -1,0 +1,114 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+import {uniqBy} from 'es-toolkit';
+import {useMemo} from 'react';
+import type {Page} from '../../../contract/fields';
+import type {RemovedPost} from '../../../contract/postFeeds';
+import {api} from '../../services/api/client';
+import {BY_CURSOR} from '../../services/api/paging';
+
+type Search = Parameters<typeof api.get>[1];
+
+/**
+ * The queries of events or of requests. A changed post is written into every list,
+ * so whoever shows a list picks out and orders the posts that belong in it.
+ */
+export function createPostCache<
+  Plural extends string,
+  Post extends {id: string; status: string},
+>(plural: Plural) {
+  type List = InfiniteData<Page<'posts', Post>, string>;
+  const lists = [plural, 'list'];
+  const keyOf = (id: string) => [plural, 'one', id];
+  const postsOf = (list?: Pick<List, 'pages'>) =>
+    list?.pages.flatMap(page => page.posts) ?? [];
+  const isPresent = (post: Post | RemovedPost): post is Post =>
+    post.status !== 'removed';
+
+  function known(client: QueryClient, queryKey: QueryKey): Post[] {
+    return client
+      .getQueriesData<List>({queryKey})
+      .flatMap(([, list]) => postsOf(list));
+  }
+
+  function write(client: QueryClient, post: Post | RemovedPost) {
+    client.setQueriesData<List>(
+      {queryKey: lists},
+      list =>
+        list && {
+          ...list,
+          pages: list.pages.map((page, index) => ({
+            ...page,
+            posts: page.posts
+              .filter(({id}) => id !== post.id)
+              .concat(index === 0 && isPresent(post) ? [post] : []),
+          })),
+        },
+    );
+    if (isPresent(post)) {
+      client.setQueryData(keyOf(post.id), post);
+    }
+  }
+
+  function useList(path: string, search?: Search) {
+    const client = useQueryClient();
+    const query = useInfiniteQuery({
+      ...BY_CURSOR,
+      queryKey: [...lists, path, search],
+      async queryFn({pageParam: cursor, signal}): Promise<List['pages'][0]> {
+        const page = await api.get<Page<Plural, Post>>(
+          path,
+          {...search, cursor},
+          signal,
+        );
+        return {posts: page[plural], next_cursor: page.next_cursor};
+      },
+      // So a new filter or position answers at once, and offline too.
+      placeholderData() {
+        const posts = known(client, [...lists, path]);
+        return posts.length > 0
+          ? {pages: [{posts, next_cursor: null}], pageParams: ['']}
+          : undefined;
+      },
+      meta: {persist: true},
+    });
+    const {data} = query;
+    const posts = useMemo(() => uniqBy(postsOf(data), ({id}) => id), [data]);
+    return {query, posts};
+  }
+
+  function useOne(id: string) {
+    const client = useQueryClient();
+    return useQuery<Post>({
+      queryKey: keyOf(id),
+      queryFn: ({signal}) => api.get(`/${plural}/${id}`, {}, signal),
+      initialData: () => known(client, lists).find(post => post.id === id),
+      meta: {persist: true},
+    });
+  }
+
+  function useStore() {
+    const client = useQueryClient();
+    return (post: Post | RemovedPost) => {
+      write(client, post);
+      // An answer that is on its way may be older than this change.
+      void client
+        .refetchQueries(
+          {queryKey: [plural], fetchStatus: 'fetching'},
+          {cancelRefetch: false},
+        )
+        .then(() => write(client, post));
+      if (!isPresent(post)) {
+        void client.resetQueries({queryKey: keyOf(post.id)});
+      }
+    };
+  }
+
+  return {useList, useOne, useStore};
+}

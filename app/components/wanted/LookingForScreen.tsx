@@ -1,0 +1,39 @@
+import {useNavigation} from '@react-navigation/native';
+import {Button, Screen, TabHeader, Text} from '../../ui';
+import {AreaNotices} from '../events/AreaNotices';
+import {useCircle} from '../events/useCircle';
+import {useFilters} from '../filters/useFilters';
+import {NoOrigin} from '../places/NoOrigin';
+import {useOrigin} from '../places/useOrigin';
+import {Board} from './Board';
+
+export function LookingForScreen() {
+  const navigation = useNavigation();
+  const circle = useCircle(useOrigin().point);
+  const {radius_km} = useFilters();
+  const ask = (
+    <Button
+      label="Ask"
+      icon="add"
+      small
+      onPress={() => navigation.navigate('PostRequest')}
+    />
+  );
+  return (
+    <Screen
+      header={
+        <TabHeader title="Looking For" trailing={ask}>
+          <Text color="muted">{`What neighbours within ${radius_km} km need`}</Text>
+        </TabHeader>
+      }>
+      {circle ? (
+        <>
+          <AreaNotices plural="requests" />
+          <Board circle={circle} />
+        </>
+      ) : (
+        <NoOrigin />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import {View} from 'react-native';
+import type {WantedRequest} from '../../../contract/requests';
+import {makeStyles, RADIUS, SPACE} from '../../styles';
+import {CATEGORIES, Icon, Inline, Text, Thumbnail} from '../../ui';
+import {countLoaded} from './countLoaded';
+import {useMatches} from './queries';
+
+const MOST_PHOTOS = 3;
+const OVERLAP = 10;
+
+/** "2 matches nearby", or nothing when there are none. */
+export function MatchesStrip({request}: {request: WantedRequest}) {
+  const styles = useStyles();
+  const {query, items} = useMatches(request);
+  return items.length > 0 ? (
+    <Inline style={styles.strip}>
+      <Inline gap={0} style={styles.photos}>
+        {items.slice(0, MOST_PHOTOS).map(item => (
+          <View key={item.id} style={styles.ring}>
+            <Thumbnail
+              round
+              size={30}
+              url={item.photos[0]?.thumb_url}
+              icon={CATEGORIES[item.category].icon}
+            />
+          </View>
+        ))}
+      </Inline>
+      <Text variant="label" color="green" style={styles.count}>
+        {`${countLoaded(items, 'match', query)} nearby`}
+      </Text>
+      <Icon name="chevron-forward" size={17} color="green" />
+    </Inline>
+  ) : null;
+}
+
+const useStyles = makeStyles(colors => ({
+  strip: {
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 7,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.greenTint,
+  },
+  photos: {paddingLeft: OVERLAP},
+  ring: {
+    marginLeft: -OVERLAP,
+    padding: 2,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
+  },
+  count: {flex: 1},
+}));

@@ -1,0 +1,79 @@
+import {useInfiniteQuery} from '@tanstack/react-query';
+import {orderBy} from 'es-toolkit';
+import type {Page} from '../../../contract/fields';
+import type {Circle} from '../../../contract/geo';
+import type {Item} from '../../../contract/items';
+import type {RequestStatus, WantedRequest} from '../../../contract/requests';
+import {api} from '../../services/api/client';
+import {BY_CURSOR} from '../../services/api/paging';
+import {createPostCache} from '../events/postCache';
+import {isWithin} from '../events/useCircle';
+
+const cache = createPostCache<'requests', WantedRequest>('requests');
+export const {useOne: useRequest, useStore: useStoreRequest} = cache;
+const {useList} = cache;
+
+export const MATCHES = 'requestMatches';
+export const SEEKERS = 'itemSeekers';
+
+const newestFirst = (requests: WantedRequest[]) =>
+  orderBy(requests, ['created_at', 'id'], ['desc']);
+
+export function useNeighboursRequests(circle: Circle) {
+  const {query, posts} = useList('/requests', circle);
+  const requests = posts.filter(
+    post => post.status === 'open' && !post.mine && isWithin(circle, post),
+  );
+  return {query, requests: newestFirst(requests)};
+}
+
+export function useOwnRequests(status?: RequestStatus) {
+  const {query, posts} = useList('/me/requests', {status});
+  const requests = posts.filter(
+    post => post.mine && (!status || post.status === status),
+  );
+  return {query, requests: newestFirst(requests)};
+}
+
+/** Only the server can match, so whatever decides a match is in the key. */
+function matchKey({
+  category,
+  id,
+  title,
+  lat,
+  lng,
+  status,
+}: Item | WantedRequest) {
+  return [category, id, {title, lat, lng, status}];
+}
+
+export function useMatches(request: WantedRequest) {
+  const query = useInfiniteQuery({
+    ...BY_CURSOR,
+    queryKey: [MATCHES, ...matchKey(request)],
+    queryFn: ({pageParam: cursor, signal}) =>
+      api.get<Page<'items', Item>>(
+        `/requests/${request.id}/matches`,
+        {cursor},
+        signal,
+      ),
+    meta: {persist: true},
+  });
+  return {query, items: query.data?.pages.flatMap(page => page.items) ?? []};
+}
+
+export function useSeekers(item: Item) {
+  const query = useInfiniteQuery({
+    ...BY_CURSOR,
+    queryKey: [SEEKERS, ...matchKey(item)],
+    queryFn: ({pageParam: cursor, signal}) =>
+      api.get<Page<'requests', WantedRequest>>(
+        `/items/${item.id}/seekers`,
+        {cursor},
+        signal,
+      ),
+    enabled: item.mine && item.status === 'active',
+  });
+  const requests = query.data?.pages.flatMap(page => page.requests) ?? [];
+  return {query, requests};
+}
