@@ -1,12 +1,12 @@
 import {useMemo} from 'react';
 import {useNow} from '../../services/useNow';
 import {EmptyState, PagedList, QueryFallback} from '../../ui';
+import {SectionHeading} from '../feeds/SectionHeading';
+import {WidenButton} from '../feeds/WidenButton';
 import {toAgenda} from './agenda';
 import {EventCard} from './EventCard';
 import {useNearbyEvents, type EventFilter} from './queries';
-import {SectionHeading} from './SectionHeading';
 import {useNoEvents} from './useNoEvents';
-import {WidenButton} from './WidenButton';
 
 export function EventAgenda(filter: EventFilter) {
   const now = useNow();

@@ -8,12 +8,12 @@ import {formatIn} from '../../format/time';
 import {dotted} from '../../format/words';
 import {useNow} from '../../services/useNow';
 import {useServices} from '../../services/useServices';
-import {SPACE, TARGET} from '../../styles';
-import {Card, Icon, IconButton, Inline, Text, Touchable} from '../../ui';
+import {SHADOW, SPACE, TARGET} from '../../styles';
+import {Card, Icon, Inline, Text, Touchable} from '../../ui';
+import {CalendarButton} from './CalendarButton';
 import {DateTile} from './DateTile';
 import {EventBadges} from './EventBadges';
 import {formatHours, isStillOn, zoneNote} from './eventTimes';
-import {useEventCalendar} from './useEventCalendar';
 
 const TRAILING_SUBURB = /,[^,\d]*$/;
 
@@ -22,25 +22,13 @@ interface Props {
   origin?: Point | null;
   /** Names the month, where no day heading does. */
   dated?: boolean;
+  /** For a card over a map. */
+  floating?: boolean;
   /** The host's buttons, in place of Add to calendar. */
   actions?: ReactNode;
 }
 
-function CalendarButton({event}: {event: LocalEvent}) {
-  const {added, add} = useEventCalendar(event);
-  return (
-    <IconButton
-      icon={added ? 'checkmark' : 'calendar-outline'}
-      label={`${added ? 'Added' : 'Add'} to calendar: ${event.title}`}
-      kind="tinted"
-      tone={added ? 'green' : 'action'}
-      style={styles.calendar}
-      onPress={add}
-    />
-  );
-}
-
-export function EventCard({event, origin, dated, actions}: Props) {
+export function EventCard({event, origin, dated, floating, actions}: Props) {
   const navigation = useNavigation();
   const {clock} = useServices();
   const stillOn = isStillOn(event, useNow());
@@ -51,7 +39,7 @@ export function EventCard({event, origin, dated, actions}: Props) {
     zoneNote(event, clock.timeZone()),
   );
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, floating && styles.floating]}>
       <Touchable
         style={styles.summary}
         onPress={() => navigation.navigate('EventDetail', {id: event.id})}>
@@ -93,10 +81,10 @@ export function EventCard({event, origin, dated, actions}: Props) {
 
 const styles = StyleSheet.create({
   card: {padding: 0},
+  floating: {boxShadow: SHADOW.floating},
   summary: {flexDirection: 'row', gap: SPACE.md, padding: SPACE.md},
   words: {flex: 1, gap: 5},
   facts: {gap: 3},
   besideButton: {paddingRight: TARGET + SPACE.xs},
   distance: {flexShrink: 0},
-  calendar: {position: 'absolute', right: SPACE.md, bottom: SPACE.md},
 });

@@ -8,13 +8,13 @@ import {
   TabHeader,
   type MapOrList,
 } from '../../ui';
+import {AreaNotices} from '../feeds/AreaNotices';
+import {useCircle, useFeed} from '../feeds/useCircle';
 import {useSearchArea} from '../map/useSearchArea';
 import {NoOrigin} from '../places/NoOrigin';
-import {AreaNotices} from './AreaNotices';
 import {EventAgenda} from './EventAgenda';
 import {EventMap} from './EventMap';
 import {TypeChips} from './TypeChips';
-import {useCircle, useFeed} from './useCircle';
 
 export function EventsScreen() {
   const navigation = useNavigation();

@@ -2,9 +2,9 @@ import {sortBy} from 'es-toolkit';
 import {useMemo} from 'react';
 import type {EventType, LocalEvent} from '../../../contract/events';
 import type {Circle} from '../../../contract/geo';
+import {createPostCache} from '../feeds/postCache';
+import {isWithin} from '../feeds/useCircle';
 import type {SearchArea} from '../map/useSearchArea';
-import {createPostCache} from './postCache';
-import {isWithin} from './useCircle';
 
 export const {
   useList: useEventList,

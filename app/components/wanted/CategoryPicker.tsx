@@ -40,7 +40,11 @@ export function CategoryPicker() {
 }
 
 const useStyles = makeStyles(colors => {
-  const ink = {fontSize: TYPE.row.fontSize, color: colors.text};
+  const ink = {
+    fontFamily: 'System',
+    fontSize: TYPE.row.fontSize,
+    color: colors.text,
+  };
   return {
     box: {
       paddingHorizontal: 10,

@@ -1,7 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {Button, Screen, TabHeader, Text} from '../../ui';
-import {AreaNotices} from '../events/AreaNotices';
-import {useCircle} from '../events/useCircle';
+import {AreaNotices} from '../feeds/AreaNotices';
+import {useCircle} from '../feeds/useCircle';
 import {useFilters} from '../filters/useFilters';
 import {NoOrigin} from '../places/NoOrigin';
 import {useOrigin} from '../places/useOrigin';
@@ -11,6 +11,9 @@ export function LookingForScreen() {
   const navigation = useNavigation();
   const circle = useCircle(useOrigin().point);
   const {radius_km} = useFilters();
+  // The map's filters may have kept a matching item's frame from this phone.
+  useFocusEffect(useRematch('matches'));
+
   const ask = (
     <Button
       label="Ask"

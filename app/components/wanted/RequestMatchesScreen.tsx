@@ -12,7 +12,7 @@ import {
   PagedList,
   Screen,
 } from '../../ui';
-import {SectionHeading} from '../events/SectionHeading';
+import {SectionHeading} from '../feeds/SectionHeading';
 import {ItemCard} from '../items/ItemCard';
 import {PostDetailLoader} from '../posts/PostDetailLoader';
 import {countLoaded} from './countLoaded';

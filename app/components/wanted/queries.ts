@@ -1,20 +1,21 @@
-import {useInfiniteQuery} from '@tanstack/react-query';
+import {useInfiniteQuery, useQueryClient} from '@tanstack/react-query';
 import {orderBy} from 'es-toolkit';
+import {useThrottledCallback} from 'use-debounce';
 import type {Page} from '../../../contract/fields';
 import type {Circle} from '../../../contract/geo';
 import type {Item} from '../../../contract/items';
 import type {RequestStatus, WantedRequest} from '../../../contract/requests';
 import {api} from '../../services/api/client';
 import {BY_CURSOR} from '../../services/api/paging';
-import {createPostCache} from '../events/postCache';
-import {isWithin} from '../events/useCircle';
+import {createPostCache} from '../feeds/postCache';
+import {isWithin} from '../feeds/useCircle';
 
 const cache = createPostCache<'requests', WantedRequest>('requests');
 export const {useOne: useRequest, useStore: useStoreRequest} = cache;
 const {useList} = cache;
 
-export const MATCHES = 'requestMatches';
-export const SEEKERS = 'itemSeekers';
+/** A busy map sends many frames a second. */
+const REMATCH_EVERY_MS = 2000;
 
 const newestFirst = (requests: WantedRequest[]) =>
   orderBy(requests, ['created_at', 'id'], ['desc']);
@@ -44,13 +45,13 @@ function matchKey({
   lng,
   status,
 }: Item | WantedRequest) {
-  return [category, id, {title, lat, lng, status}];
+  return [id, {category, title, lat, lng, status}];
 }
 
 export function useMatches(request: WantedRequest) {
   const query = useInfiniteQuery({
     ...BY_CURSOR,
-    queryKey: [MATCHES, ...matchKey(request)],
+    queryKey: ['matches', ...matchKey(request)],
     queryFn: ({pageParam: cursor, signal}) =>
       api.get<Page<'items', Item>>(
         `/requests/${request.id}/matches`,
@@ -65,7 +66,7 @@ export function useMatches(request: WantedRequest) {
 export function useSeekers(item: Item) {
   const query = useInfiniteQuery({
     ...BY_CURSOR,
-    queryKey: [SEEKERS, ...matchKey(item)],
+    queryKey: ['seekers', ...matchKey(item)],
     queryFn: ({pageParam: cursor, signal}) =>
       api.get<Page<'requests', WantedRequest>>(
         `/items/${item.id}/seekers`,
@@ -76,4 +77,11 @@ export function useSeekers(item: Item) {
   });
   const requests = query.data?.pages.flatMap(page => page.requests) ?? [];
   return {query, requests};
+}
+
+export function useRematch(side: 'matches' | 'seekers') {
+  const queryClient = useQueryClient();
+  return useThrottledCallback(() => {
+    void queryClient.invalidateQueries({queryKey: [side]});
+  }, REMATCH_EVERY_MS);
 }

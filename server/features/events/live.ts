@@ -1,4 +1,4 @@
-import {postFeed} from './postFeed';
+import {postFeed} from '../feeds/postFeed';
 import {findEvents} from './queries';
 import {eventView} from './views';
 

@@ -6,9 +6,9 @@ import {idSchema} from '../../../contract/fields';
 import {LIMITS} from '../../../contract/limits';
 import type {Call} from '../../context';
 import {readCursor, toPage, type RowPage} from '../../db/paging';
+import {withinRangeOf} from '../feeds/rangeSearch';
 import {blockedBy} from '../posts/visibility';
 import {EVENT_ROWS, type EventRow} from './queries';
-import {withinRangeOf} from './rangeSearch';
 
 const instantSchema = z.iso.datetime().transform(text => new Date(text));
 

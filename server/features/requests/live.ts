@@ -1,4 +1,4 @@
-import {postFeed} from '../events/postFeed';
+import {postFeed} from '../feeds/postFeed';
 import {findRequests} from './queries';
 import {requestView} from './views';
 

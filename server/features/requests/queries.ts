@@ -7,7 +7,7 @@ import type {
 } from '../../../contract/requests';
 import type {Call, Work} from '../../context';
 import {pageByTime} from '../../db/paging';
-import {withinRangeOf} from '../events/rangeSearch';
+import {withinRangeOf} from '../feeds/rangeSearch';
 import {blockedBy, type Attributed} from '../posts/visibility';
 import type {PersonColumns} from '../users/views';
 

@@ -105,7 +105,7 @@ export function createPostCache<
         )
         .then(() => write(client, post));
       if (!isPresent(post)) {
-        void client.resetQueries({queryKey: keyOf(post.id)});
+        void client.invalidateQueries({queryKey: keyOf(post.id)});
       }
     };
   }
