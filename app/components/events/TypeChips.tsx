@@ -23,6 +23,7 @@ export function TypeChips({value, onChange}: Props) {
           key={type ?? 'all'}
           label={type ? EVENT_LOOKS[type].shortLabel : 'All'}
           selected={type === value}
+          snug
           style={styles.chip}
           onPress={() => onChange(type)}
         />

@@ -6,6 +6,7 @@ import {useFilters} from '../filters/useFilters';
 import {NoOrigin} from '../places/NoOrigin';
 import {useOrigin} from '../places/useOrigin';
 import {Board} from './Board';
+import {useRematch} from './queries';
 
 export function LookingForScreen() {
   const navigation = useNavigation();
