@@ -7,16 +7,17 @@ import {seedDemo} from './seed';
 /** A development server with the demo town in it. `POST /dev/demo` restocks the town. */
 export async function startDemoServer(
   routes: Route[] = [],
-  start = (extraRoutes: Route[]) =>
-    startDevServer({environment: process.env, extraRoutes}),
 ): Promise<DevServer> {
   const inTurn = pLimit(1);
   const restock = () => inTurn(seedDemo, server);
-  const server: DevServer = await start([
-    ...routes,
-    pictureRoute,
-    publicRoute('post', '/dev/demo', restock),
-  ]);
+  const server: DevServer = await startDevServer({
+    environment: process.env,
+    extraRoutes: [
+      ...routes,
+      pictureRoute,
+      publicRoute('post', '/dev/demo', restock),
+    ],
+  });
   await restock();
   return server;
 }

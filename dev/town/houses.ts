@@ -17,16 +17,17 @@ export interface House {
   gate: Spot;
 }
 
-/** Numbers rise away from the crossroads, and run on along a main road. */
+/** Numbers rise away from the crossroads. On a main road, its two arms take turns. */
 function placeInStreet(block: Plot, street: number, lot: number) {
   const {upright, row, column} = block.district;
-  const districtsOut = upright ? row : column;
-  const place = (block.along / BLOCK.length) * HOUSES_IN_A_ROW + lot;
-  const fromCrossroads =
-    Math.abs(districtsOut * HOUSES_IN_A_STREET + place + 0.5) - 0.5;
-  return isMainRoad(street)
-    ? fromCrossroads
-    : fromCrossroads % HOUSES_IN_A_STREET;
+  const place =
+    (upright ? row : column) * HOUSES_IN_A_STREET +
+    (block.along / BLOCK.length) * HOUSES_IN_A_ROW +
+    lot;
+  const [arm, fromCrossroads] = place < 0 ? [1, -1 - place] : [0, place];
+  const districtsOut = Math.floor(fromCrossroads / HOUSES_IN_A_STREET);
+  const earlier = isMainRoad(street) ? 2 * districtsOut + arm : 0;
+  return earlier * HOUSES_IN_A_STREET + (fromCrossroads % HOUSES_IN_A_STREET);
 }
 
 /** `side` is 0 for the row on the block's near street, and 1 for its far one. */

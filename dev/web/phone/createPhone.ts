@@ -14,6 +14,7 @@ import {createNotificationCentre} from './notifications';
 import {createPermissionPrompt, type RequestPermission} from './permissions';
 import {createPhotoFiles} from './photoFiles';
 import {createPhotoPicker} from './photoPicker';
+import {settle} from './settle';
 import {openPhoneStore, type PhoneStore} from './state';
 import {createStorage, createTokenStore} from './storage';
 
@@ -98,5 +99,13 @@ export async function createPhone(id: string) {
     tokenStore,
   } satisfies Services;
 
-  return {services, store, sheets, notifications, setInFront, leaveAndReturn};
+  return {
+    services,
+    store,
+    sheets,
+    notifications,
+    setInFront,
+    leaveAndReturn,
+    settle,
+  };
 }

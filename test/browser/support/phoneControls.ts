@@ -34,24 +34,7 @@ export function controlsOf(page, start) {
     return find();
   }
 
-  /** Waits until fonts, pictures and maps are drawn and nothing is sliding. */
-  async function settle() {
-    await page.waitForFunction(
-      () =>
-        document.fonts.status === 'loaded' &&
-        !document.querySelector('[data-map-drawing]') &&
-        Array.from(document.images).every(
-          image => image.complete || image.loading === 'lazy',
-        ) &&
-        document
-          .getAnimations()
-          .every(
-            ({effect, playState}) =>
-              playState !== 'running' ||
-              effect.getTiming().iterations === Infinity,
-          ),
-    );
-  }
+  const settle = () => page.evaluate(() => window.phone.settle());
 
   return {
     systemSheet,
