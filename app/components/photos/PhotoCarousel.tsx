@@ -36,7 +36,7 @@ export function PhotoCarousel({
     const layer = {contentFit: fit, style: StyleSheet.absoluteFill};
     // The thumbnail is already on the phone, and stands in until the photo arrives.
     const picture = (
-      <>
+      <View style={styles.fill}>
         <ServerImage {...layer} url={item.thumb_url} />
         <ServerImage
           {...layer}
@@ -44,7 +44,7 @@ export function PhotoCarousel({
           accessible
           accessibilityLabel={label}
         />
-      </>
+      </View>
     );
     return onPress ? (
       <Touchable

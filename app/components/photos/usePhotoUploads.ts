@@ -2,6 +2,7 @@ import {queryOptions, useQueryClient} from '@tanstack/react-query';
 import {omit} from 'es-toolkit';
 import {z} from 'zod';
 import {newIdempotencyKey} from '../../services/api/client';
+import {ApiError, hasCode} from '../../services/api/errors';
 import {uploadPhoto} from '../../services/api/uploadPhoto';
 import {createCell} from '../../services/cell';
 import {useUserStore} from '../../services/storage/hooks';
@@ -24,12 +25,13 @@ export function usePhotoUploads() {
   const store = useUserStore();
   const queryClient = useQueryClient();
 
-  async function upload(file: string, signal: AbortSignal): Promise<string> {
-    const receipt = store.read(receiptOf(file), receiptSchema);
-    if (receipt?.photoId) {
-      return receipt.photoId;
+  async function send(file: string, key: string, signal: AbortSignal) {
+    if (!(await photoFiles.uriOf(file))) {
+      throw new ApiError(
+        'invalid',
+        'A photo is no longer on this phone. Remove it and add it again.',
+      );
     }
-    const key = receipt?.key ?? newIdempotencyKey();
     store.write(receiptOf(file), {key});
     const {id} = await uploadPhoto(photoFiles, file, {
       idempotencyKey: key,
@@ -39,6 +41,20 @@ export function usePhotoUploads() {
     });
     store.write(receiptOf(file), {key, photoId: id});
     return id;
+  }
+
+  async function upload(file: string, signal: AbortSignal): Promise<string> {
+    const {key = newIdempotencyKey(), photoId} =
+      store.read(receiptOf(file), receiptSchema) ?? {};
+    try {
+      return photoId ?? (await send(file, key, signal));
+    } catch (error) {
+      if (!hasCode(error, 'not_found')) {
+        throw error;
+      }
+      // The key names an upload that got through unseen, and has since expired.
+      return send(file, newIdempotencyKey(), signal);
+    }
   }
 
   const queryOf = (file: string) =>

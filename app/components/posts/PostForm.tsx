@@ -66,7 +66,7 @@ export function PostForm<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  fields: {gap: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.sm},
+  fields: {gap: 6, paddingTop: 10, paddingBottom: SPACE.sm},
   // A change made while the post is on its way would be lost.
   held: {pointerEvents: 'box-only'},
 });

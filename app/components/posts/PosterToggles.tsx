@@ -61,6 +61,6 @@ export function PosterToggles({wasAnonymous, messagesOffWarning}: Props) {
 
 const useStyles = makeStyles(colors => ({
   // They continue the list that the place's row begins.
-  rows: {marginTop: -SPACE.xs},
+  rows: {marginTop: -SPACE.sm},
   rule: {height: 1, marginLeft: 34, backgroundColor: colors.divider},
 }));

@@ -4,9 +4,7 @@ import {useController} from 'react-hook-form';
 import {View} from 'react-native';
 import {TEXT_LIMITS} from '../../../contract/limits';
 import {makeStyles, RADIUS, SPACE} from '../../styles';
-import {FieldError, Inline, Text} from '../../ui';
-import {Input} from '../../ui/Input';
-import {LengthCounter} from '../../ui/LengthCounter';
+import {FieldError, Inline, Input, LengthCounter, Text} from '../../ui';
 
 type Values = Record<'title' | 'description' | 'note', string>;
 
