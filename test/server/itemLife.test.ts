@@ -178,7 +178,11 @@ describe('the reminder', () => {
     await passHours(2);
     expect(await maya.pushes()).toMatchObject([
       {title: '2 of your items expire soon', collapseId: 'ending-soon'},
-      {title: '3 of your items expire soon', collapseId: 'ending-soon'},
+      {
+        title: '3 of your items expire soon',
+        collapseId: 'ending-soon',
+        data: {type: 'my_items'},
+      },
     ]);
   });
 });

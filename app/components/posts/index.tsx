@@ -1,3 +1,7 @@
 import type {AppFeature} from '../../navigation/feature';
+import {Stack} from '../../navigation/stack';
+import {MyPostsScreen} from './MyPostsScreen';
 
-export const posts: AppFeature = {};
+export const posts: AppFeature = {
+  screens: <Stack.Screen name="MyPosts" component={MyPostsScreen} />,
+};

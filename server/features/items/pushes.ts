@@ -20,7 +20,7 @@ export function endingSoonPush(first: EndingItem, count: number): PushMessage {
       ...reminder,
       title: `${count} of your items expire soon`,
       body: `“${first.title}” and ${count - 1} more. Extend them, or mark them taken.`,
-      data: {type: 'item', id: first.id},
+      data: {type: 'my_items', id: first.id},
     };
   }
   return {

@@ -9,6 +9,7 @@ import {CommentsCard} from '../../comments/CommentsCard';
 import {useOrigin} from '../../places/useOrigin';
 import {PostDetail} from '../../posts/PostDetail';
 import {useSafetyActions} from '../../reports/useSafetyActions';
+import {SeekersCard} from '../../wanted/SeekersCard';
 import {AboutCard} from './AboutCard';
 import {FreshnessCard} from './FreshnessCard';
 import {ItemActions} from './ItemActions';
@@ -68,6 +69,7 @@ export function ItemDetailView({fetched, justPosted}: Props) {
           action={{label: 'Post another', onPress: postAnother}}
         />
       )}
+      <SeekersCard item={item} />
       <PlaceCard item={item} />
       {active && <FreshnessCard item={item} now={now} />}
       {mine && <OwnerRows item={item} />}
