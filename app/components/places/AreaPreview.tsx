@@ -25,6 +25,7 @@ export function AreaPreview({point, suburb}: {point: Point; suburb?: string}) {
 
 const useStyles = makeStyles(colors => ({
   card: {
+    marginBottom: SPACE.md,
     padding: SPACE.sm,
     borderRadius: RADIUS.card,
     backgroundColor: colors.blueTint,

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {makeStyles, RADIUS, SHADOW, SPACE} from '../../styles';
-import {Button, Icon, Inline, Text} from '../../ui';
+import {Button, Icon, Text} from '../../ui';
 import {WHY_NO_FIX} from './deviceLocation';
 import {SuburbSheet} from './SuburbSheet';
 import {useLocationRemedy} from './useLocationRemedy';
@@ -30,7 +30,7 @@ export function LocationBanner({style}: {style?: StyleProp<ViewStyle>}) {
         <Text role="status" variant="detail" color="blue" numberOfLines={3}>
           {`${WHY_NO_FIX[status]} Showing what’s near ${around}.`}
         </Text>
-        <Inline wrap gap={0} style={styles.actions}>
+        <View style={styles.actions}>
           <Button {...remedy} kind="plain" tone="blue" small />
           <Button
             label="Search for a suburb"
@@ -39,7 +39,7 @@ export function LocationBanner({style}: {style?: StyleProp<ViewStyle>}) {
             small
             onPress={() => setSearching(true)}
           />
-        </Inline>
+        </View>
       </View>
       <SuburbSheet visible={searching} onClose={() => setSearching(false)} />
     </View>
@@ -56,5 +56,10 @@ const useStyles = makeStyles(colors => ({
     boxShadow: SHADOW.card,
   },
   words: {flex: 1, marginLeft: SPACE.sm},
-  actions: {columnGap: SPACE.xl, marginTop: -SPACE.xs},
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.xl,
+    marginTop: -SPACE.xs,
+  },
 }));

@@ -16,10 +16,11 @@ interface Props {
 export function SuburbSheet({visible, onClose}: Props) {
   const {home_suburb} = useMe();
   const home = useHome();
-  const {point, source} = useOrigin();
+  const {point, source, status} = useOrigin();
   const [, setSearched] = useSearchedPlace();
   const [text, setText] = useState('');
   const [choice, setChoice] = useState<{place?: Place}>();
+  const canReturnHome = home && source === 'search' && status === 'denied';
 
   function choose(place?: Place) {
     setChoice({place});
@@ -52,8 +53,7 @@ export function SuburbSheet({visible, onClose}: Props) {
       {text.trim() ? (
         <SuggestionList text={text} near={point} onPick={choose} />
       ) : (
-        home &&
-        source === 'search' && (
+        canReturnHome && (
           <ListRow
             icon="home-outline"
             label="Back to my home"

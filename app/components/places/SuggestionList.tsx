@@ -3,8 +3,9 @@ import {ActivityIndicator, ScrollView} from 'react-native';
 import type {Point} from '../../../contract/geo';
 import type {Suggestion} from '../../../contract/places';
 import {formatDistance} from '../../format/distance';
+import {explain} from '../../services/api/errors';
 import {makeStyles, SPACE, useColors} from '../../styles';
-import {ListRow, QueryFallback, Text, type IconName} from '../../ui';
+import {ListRow, Notice, OfflineNotice, Text, type IconName} from '../../ui';
 import {useSuggestions} from './queries';
 
 const ICONS: Record<Suggestion['kind'], IconName> = {
@@ -25,23 +26,30 @@ export function SuggestionList({text, near, lastRow, onPick}: Props) {
   const styles = useStyles();
   const colors = useColors();
   const query = useSuggestions(text, near);
-  const places = query.isPaused ? undefined : query.data?.places;
+  // The last text's suggestions stay while the next load, unless that stalls.
+  const stalled = query.isPaused || query.failureCount > 0;
+  const places =
+    stalled && query.isPlaceholderData ? undefined : query.data?.places;
 
   return (
     <ScrollView
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}>
-      {!places && (
-        <QueryFallback
-          query={query}
-          skeleton={
-            <ActivityIndicator
-              aria-label="Searching"
-              color={colors.muted}
-              style={styles.note}
-            />
-          }
+      <OfflineNotice consequence="Search needs a connection." />
+      {query.isError && !query.isFetching && (
+        <Notice
+          icon="alert-circle-outline"
+          tone="danger"
+          message={explain(query.error)}
+          action={{label: 'Retry', onPress: () => query.refetch()}}
+        />
+      )}
+      {!places && query.isFetching && (
+        <ActivityIndicator
+          aria-label="Searching"
+          color={colors.muted}
+          style={styles.note}
         />
       )}
       {places?.length === 0 && (
@@ -64,7 +72,7 @@ export function SuggestionList({text, near, lastRow, onPick}: Props) {
       ))}
       {lastRow}
       <Text variant="detail" color="muted" centred style={styles.note}>
-        From OpenAddresses and GeoNames (CC BY 4.0)
+        Addresses: OpenAddresses. Suburbs: GeoNames, CC BY 4.0.
       </Text>
     </ScrollView>
   );
