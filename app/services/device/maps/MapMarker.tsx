@@ -9,6 +9,8 @@ export function MapMarker(props: MapMarkerProps) {
     <Marker
       // The native marker grows with its child but never shrinks, so each size gets its own.
       key={`${width}×${height}`}
+      // Larger in front. It must not change in a marker's life, or all the others blink.
+      zIndex={Math.round(height)}
       coordinate={toLatLng(props)}
       centerOffset={{x: 0, y: anchor === 'bottom' ? -height / 2 : 0}}
       stopPropagation
