@@ -50,6 +50,19 @@ it('shows a post at once as a pin and in the list, with its distance', async () 
   ]);
 });
 
+it('measures and orders from the phone while another area is searched', async () => {
+  const [spot, maya] = [freshSpot(), await signUp('Maya')];
+  await maya.postItem({...spot, title: 'In the middle'});
+  await maya.postItem({...offset(spot, -2000), title: 'On the near side'});
+  const {lat: from_lat, lng: from_lng} = offset(spot, -9000);
+  expect(
+    (await leo.get('/items', {...spot, from_lat, from_lng})).items,
+  ).toMatchObject([
+    {title: 'On the near side', distance_m: 7000},
+    {title: 'In the middle', distance_m: 9000},
+  ]);
+});
+
 describe('keywords', async () => {
   const [spot, maya] = [freshSpot(), await signUp('Maya')];
   await maya.postItem({...spot, title: "Kid's café table"});

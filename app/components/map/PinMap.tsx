@@ -14,17 +14,15 @@ import {useServices} from '../../services/useServices';
 import {useAppearance} from '../../styles';
 import {Chip, IconButton} from '../../ui';
 import {MapOverlay} from './MapOverlay';
-import {boundsAt, centreOf, diagonalM, regionAround} from './regions';
+import {boundsAt, cornerDistanceM} from './regions';
 import {SpotMarker} from './SpotMarker';
-import {isOnePlace, toSpot, type Spot} from './spots';
+import {toSpot, type Spot} from './spots';
 import {spotsInView} from './spotsInView';
 import {useCamera, type Scene} from './useCamera';
 import {HereMarker, RadiusCircle} from './Whereabouts';
 
 /** "Search this area" shows once the map's middle is this share of the radius away. */
 const WELL_AWAY = 0.6;
-const A_FEW_STREETS_M = 600;
-const A_FEW_HOUSES_M = 50;
 
 export interface PinMapHandle {
   /** Goes to a pin and opens its card. */
@@ -48,7 +46,7 @@ export function PinMap({ref, noun, renderSpot, ...props}: Props) {
   const {area, circle, points} = props;
   const {maps} = useServices();
   const {width} = useWindowDimensions();
-  const {map, initialRegion, region, moveTo} = useCamera(props);
+  const {map, initialRegion, region, goTo, approach} = useCamera(props);
   const [selection, setSelection] = useState<Bounds>();
   const [cardHeight, setCardHeight] = useState(0);
 
@@ -59,28 +57,18 @@ export function PinMap({ref, noun, renderSpot, ...props}: Props) {
   const isSelected = (point: Point) =>
     !!selection && contains(selection, point);
   const openSpot = toSpot(points.filter(isSelected));
-  const isAway =
-    distanceMetres(circle, region) > circle.radius_km * 1000 * WELL_AWAY;
+  const radiusM = circle.radius_km * 1000;
+  const offCentreM = distanceMetres(circle, region);
+  // Deep inside the circle, its tint would only dull the map.
+  const seesEdge = offCentreM + cornerDistanceM(region) > radiusM;
 
-  const {lngSpan} = region;
   const open = useCallback(
     (spot: Spot) => {
-      const reachM = Math.max(A_FEW_HOUSES_M, diagonalM(spot.bounds) * 0.8);
-      const closer = regionAround(centreOf(spot.bounds), reachM);
-      const canPart = !isOnePlace(spot) && closer.lngSpan < lngSpan * 0.8;
       Keyboard.dismiss();
-      setSelection(canPart ? undefined : spot.bounds);
-      if (canPart) {
-        moveTo(closer);
-      }
+      setSelection(approach(spot) === 'parted' ? undefined : spot.bounds);
     },
-    [lngSpan, moveTo],
+    [approach],
   );
-
-  function goTo({lat, lng}: Point) {
-    const near = regionAround({lat, lng}, A_FEW_STREETS_M);
-    moveTo(near.lngSpan < lngSpan ? near : {...region, lat, lng});
-  }
 
   useImperativeHandle(ref, () => ({
     show(point) {
@@ -104,11 +92,13 @@ export function PinMap({ref, noun, renderSpot, ...props}: Props) {
           Keyboard.dismiss();
           setSelection(undefined);
         }}>
-        <RadiusCircle
-          lat={circle.lat}
-          lng={circle.lng}
-          radius_km={circle.radius_km}
-        />
+        {seesEdge && (
+          <RadiusCircle
+            lat={circle.lat}
+            lng={circle.lng}
+            radius_km={circle.radius_km}
+          />
+        )}
         {area.here && <HereMarker {...area.here} />}
         {spots.map(spot => (
           <SpotMarker
@@ -124,7 +114,7 @@ export function PinMap({ref, noun, renderSpot, ...props}: Props) {
         notices={
           <>
             {props.notices}
-            {isAway && (
+            {offCentreM > radiusM * WELL_AWAY && (
               <Chip
                 label="Search this area"
                 icon="refresh"

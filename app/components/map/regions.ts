@@ -14,6 +14,12 @@ export function regionAround({lat, lng}: Point, reachM: number): MapRegion {
   return {lat, lng, latSpan, lngSpan};
 }
 
+/** From the middle of a region to its corner. */
+export function cornerDistanceM({lat, latSpan, lngSpan}: MapRegion): number {
+  const across = lngSpan * Math.cos(toRadians(lat));
+  return (Math.hypot(latSpan, across) / 2) * METRES_PER_DEGREE;
+}
+
 const wrapLongitude = (lng: number) => ((lng + 540) % 360) - 180;
 
 /** What a region shows, with a margin for markers that are only partly in view. */

@@ -4,6 +4,7 @@ import {TEXT_LIMITS} from '../../../contract/limits';
 import {makeStyles, SPACE} from '../../styles';
 import {Inline, MapListSwitch, SearchField, type MapOrList} from '../../ui';
 import {FilterBar} from '../filters/FilterBar';
+import {StatusBarHaze} from '../posts/StatusBarHaze';
 
 interface Props {
   view: MapOrList;
@@ -19,6 +20,7 @@ export function NearbyHeader({view, keywords, ...props}: Props) {
   const floating = view === 'map';
   return (
     <View style={[styles.header, !floating && styles.band, {paddingTop}]}>
+      {floating && <StatusBarHaze />}
       <Inline style={styles.searchRow}>
         <SearchField
           label="Search free things"

@@ -1,6 +1,6 @@
 import {hashKey} from '@tanstack/react-query';
 import {StyleSheet, View} from 'react-native';
-import type {Item} from '../../../contract/items';
+import type {Point} from '../../../contract/geo';
 import type {ItemSearch, ItemSort} from '../../../contract/nearby';
 import {countOf} from '../../format/words';
 import {SPACE} from '../../styles';
@@ -12,8 +12,8 @@ import {
   Segmented,
   Text,
 } from '../../ui';
-import {ItemCard} from '../items/ItemCard';
 import {LocationBanner} from '../places/LocationBanner';
+import {NearbyCard} from './NearbyCard';
 import {PostButton} from './PostButton';
 import type {LiveItemList} from './useItemList';
 import {useNothingFound} from './useNothingFound';
@@ -23,17 +23,23 @@ const SORTS = [
   {value: 'newest', label: 'Newest'},
 ] as const;
 
-const renderCard = ({item}: {item: Item}) => <ItemCard item={item} />;
-
 interface Props {
   list: LiveItemList;
   search: ItemSearch;
+  from: Point;
   total: number | undefined;
   sort: ItemSort;
   onSortChange(sort: ItemSort): void;
 }
 
-export function NearbyList({list, search, total, sort, onSortChange}: Props) {
+export function NearbyList({
+  list,
+  search,
+  from,
+  total,
+  sort,
+  onSortChange,
+}: Props) {
   const nothingFound = useNothingFound(search.q);
   return (
     <View style={styles.fill}>
@@ -60,7 +66,7 @@ export function NearbyList({list, search, total, sort, onSortChange}: Props) {
         query={list.query}
         rows={list.items}
         keyExtractor={item => item.id}
-        renderItem={renderCard}
+        renderItem={({item}) => <NearbyCard item={item} from={from} />}
         empty={<EmptyState {...nothingFound} />}
       />
       <PostButton inCorner />

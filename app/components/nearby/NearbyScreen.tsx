@@ -51,6 +51,7 @@ function Results({area, centre}: {area: SearchArea; centre: Point}) {
         <NearbyList
           list={list}
           search={search}
+          from={from}
           total={whole.markers?.total}
           sort={sort}
           onSortChange={setSort}

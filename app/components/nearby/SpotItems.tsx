@@ -1,13 +1,14 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Point} from '../../../contract/geo';
 import type {Item} from '../../../contract/items';
 import type {ItemSearch} from '../../../contract/nearby';
-import {useNavigation} from '@react-navigation/native';
 import {SHADOW, SPACE} from '../../styles';
 import {Card, Inline, Text, Thumbnail} from '../../ui';
-import {ItemCard} from '../items/ItemCard';
 import {SpotPager} from '../map/SpotPager';
 import type {MapPin, Spot} from '../map/spots';
+import {NearbyCard} from './NearbyCard';
 import {useItemList} from './useItemList';
 
 /** What a pin itself knows, for while its item can't be shown. */
@@ -41,9 +42,11 @@ interface Props {
 }
 
 export function SpotItems({spot, search, from, known}: Props) {
+  // The first card is the item that the marker shows, however the map moves afterwards.
+  const [firstPin] = useState<Point>(spot);
   const {query, items} = useItemList(
     {...search, bounds: spot.bounds},
-    {sort: 'nearest', from},
+    {sort: 'nearest', from: firstPin},
   );
   const posts: (Item | MapPin)[] = query.data
     ? items
@@ -60,7 +63,7 @@ export function SpotItems({spot, search, from, known}: Props) {
         'icon' in post ? (
           <PinCard pin={post} note={note} />
         ) : (
-          <ItemCard item={post} variant="map" />
+          <NearbyCard item={post} from={from} variant="map" />
         )
       }
       onEndReached={() =>

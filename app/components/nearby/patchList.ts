@@ -12,13 +12,18 @@ function rankOf(item: Item, {sort, from}: ListOrder): number {
     : -Date.parse(item.created_at);
 }
 
-/** The pages' items in order, each once, with its distance. */
+/** The pages' items in order, each once. */
 export function rowsOf(pages: readonly ItemPage[], order: ListOrder): Item[] {
   const items = uniqBy(
     pages.flatMap(page => page.items),
     item => item.id,
-  ).map(item => ({...item, distance_m: distanceMetres(order.from, item)}));
-  return sortBy(items, [item => rankOf(item, order), 'id']);
+  );
+  const ranked = items.map(item => ({
+    item,
+    id: item.id,
+    rank: rankOf(item, order),
+  }));
+  return sortBy(ranked, ['rank', 'id']).map(({item}) => item);
 }
 
 /** The pages for `bounds`, brought up to date with the frames that came after them. */

@@ -47,6 +47,8 @@ export const itemListQuery = (search: ItemSearch, {sort, from}: ListOrder) => {
   return infiniteQueryOptions({
     ...BY_CURSOR,
     ...freshness(search),
+    // It compares by position, so one new row would make a copy of every row below.
+    structuralSharing: false,
     queryKey: ['nearby', 'list', search, order],
     queryFn: ({pageParam: cursor, signal}) =>
       api.get<ItemPage>(

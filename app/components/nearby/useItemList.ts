@@ -29,7 +29,18 @@ export function useItemList(
     () => rowsOf(pages ?? [], {sort, from}),
     [pages, sort, from],
   );
-  return {query, items: useUnexpired(rows)};
+  const items = useUnexpired(rows);
+
+  // Once every loaded row has gone, no scrolling is left to ask for the next page.
+  const {hasNextPage, isSuccess, isFetching, fetchNextPage} = query;
+  const ranOut = items.length === 0 && hasNextPage && isSuccess && !isFetching;
+  useEffect(() => {
+    if (ranOut) {
+      void fetchNextPage();
+    }
+  }, [ranOut, fetchNextPage]);
+
+  return {query, items};
 }
 
 export type LiveItemList = ReturnType<typeof useItemList>;

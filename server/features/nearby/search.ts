@@ -36,7 +36,7 @@ export async function runSearch(
   return {area, byTile, revision};
 }
 
-/** Each listing's item as the viewer sees it, less any that has ended since the search. */
+/** Each listing's item as the viewer sees it, less any that ended or moved during the search. */
 export async function withItems(
   call: Call,
   listings: Listing[],
@@ -46,8 +46,10 @@ export async function withItems(
   const rows = await itemCacheOf(call).read(listings.map(({id}) => id));
   return listings.flatMap(listing => {
     const row = rows.get(listing.id);
-    const mine = row?.owner_id === viewer.id;
-    const item = row && itemView(row, {mine, now, origin});
-    return item?.status === 'active' ? {listing, item} : [];
+    if (row?.public_lat !== listing.lat || row.public_lng !== listing.lng) {
+      return [];
+    }
+    const item = itemView(row, {mine: row.owner_id === viewer.id, now, origin});
+    return item.status === 'active' ? {listing, item} : [];
   });
 }
