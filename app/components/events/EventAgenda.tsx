@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useNow} from '../../services/useNow';
-import {EmptyState, PagedList, QueryFallback} from '../../ui';
+import {EmptyState, PagedList} from '../../ui';
 import {SectionHeading} from '../feeds/SectionHeading';
 import {WidenButton} from '../feeds/WidenButton';
 import {toAgenda} from './agenda';
@@ -29,14 +29,10 @@ export function EventAgenda(filter: EventFilter) {
         )
       }
       empty={
-        query.isPlaceholderData ? (
-          <QueryFallback query={query} />
-        ) : (
-          <>
-            <EmptyState {...noEvents} />
-            <WidenButton />
-          </>
-        )
+        <>
+          <EmptyState {...noEvents} />
+          <WidenButton />
+        </>
       }
     />
   );

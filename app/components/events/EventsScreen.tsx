@@ -48,7 +48,7 @@ export function EventsScreen() {
       )}
       {circle && view === 'list' && (
         <>
-          <AreaNotices plural="events" />
+          <AreaNotices offline="These events may have changed." />
           <EventAgenda area={area} circle={circle} type={type} />
         </>
       )}

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {orderBy} from 'es-toolkit';
 import {StyleSheet} from 'react-native';
 import {useNow} from '../../services/useNow';
 import {SPACE} from '../../styles';
@@ -7,17 +6,16 @@ import {EmptyState, PagedList} from '../../ui';
 import {EventCard} from './EventCard';
 import {isStillOn} from './eventTimes';
 import {HostButtons} from './HostButtons';
-import {useEventList} from './queries';
+import {useOwnEvents} from './queries';
 
 export function MyEvents() {
   const navigation = useNavigation();
   const now = useNow();
-  const {query, posts} = useEventList('/me/events');
-  const own = posts.filter(event => event.mine);
+  const {query, events} = useOwnEvents();
   return (
     <PagedList
       query={query}
-      rows={orderBy(own, ['created_at'], ['desc'])}
+      rows={events}
       keyExtractor={event => event.id}
       renderItem={({item: event}) => (
         <EventCard

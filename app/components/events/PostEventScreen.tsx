@@ -61,7 +61,7 @@ function EventForm({editing}: {editing?: LocalEvent}) {
       <Notice
         icon="earth-outline"
         tone="blue"
-        message="An event’s address is public: everyone can see it."
+        message="An event’s address is public."
       />
       <PhotoField />
       <PosterToggles wasAnonymous={editing?.anonymous} />

@@ -1,16 +1,14 @@
-import {sortBy} from 'es-toolkit';
-import {useMemo} from 'react';
+import {orderBy, sortBy} from 'es-toolkit';
+import {useCallback, useMemo} from 'react';
 import type {EventType, LocalEvent} from '../../../contract/events';
 import type {Circle} from '../../../contract/geo';
 import {createPostCache} from '../feeds/postCache';
 import {isWithin} from '../feeds/useCircle';
 import type {SearchArea} from '../map/useSearchArea';
 
-export const {
-  useList: useEventList,
-  useOne: useEvent,
-  useStore: useStoreEvent,
-} = createPostCache<'events', LocalEvent>('events');
+const cache = createPostCache<'events', LocalEvent>('events');
+export const {useOne: useEvent, useStore: useStoreEvent} = cache;
+const {useList} = cache;
 
 export interface EventFilter {
   area: SearchArea;
@@ -23,13 +21,19 @@ export function useNearbyEvents(
   path: '/events' | '/events/map',
   {circle, type}: EventFilter,
 ) {
-  const {query, posts} = useEventList(path, {...circle, types: type});
-  const events = useMemo(
-    () =>
-      sortBy(posts, ['starts_at', 'id']).filter(
-        event => (!type || event.type === type) && isWithin(circle, event),
-      ),
-    [posts, circle, type],
+  const belongs = useCallback(
+    (event: LocalEvent) =>
+      event.status !== 'cancelled' &&
+      (!type || event.type === type) &&
+      isWithin(circle, event),
+    [circle, type],
   );
+  const {query, posts} = useList(path, {...circle, types: type}, belongs);
+  const events = useMemo(() => sortBy(posts, ['starts_at', 'id']), [posts]);
   return {query, events};
+}
+
+export function useOwnEvents() {
+  const {query, posts} = useList('/me/events', {}, event => event.mine);
+  return {query, events: orderBy(posts, ['created_at'], ['desc'])};
 }

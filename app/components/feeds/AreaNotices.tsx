@@ -4,13 +4,10 @@ import {OfflineNotice} from '../../ui';
 import {LocationBanner} from '../places/LocationBanner';
 
 /** Says why what follows may not be fresh, or not around the phone. */
-export function AreaNotices({plural}: {plural: string}) {
+export function AreaNotices({offline}: {offline: string}) {
   return (
     <>
-      <OfflineNotice
-        consequence={`These ${plural} may have changed.`}
-        style={styles.notice}
-      />
+      <OfflineNotice consequence={offline} style={styles.notice} />
       <LocationBanner style={styles.notice} />
     </>
   );

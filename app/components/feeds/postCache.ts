@@ -4,7 +4,6 @@ import {
   useQueryClient,
   type InfiniteData,
   type QueryClient,
-  type QueryKey,
 } from '@tanstack/react-query';
 import {uniqBy} from 'es-toolkit';
 import {useMemo} from 'react';
@@ -17,7 +16,7 @@ type Search = Parameters<typeof api.get>[1];
 
 /**
  * The queries of events or of requests. A changed post is written into every list,
- * so whoever shows a list picks out and orders the posts that belong in it.
+ * in no order, so each list says which posts belong in it and sorts them itself.
  */
 export function createPostCache<
   Plural extends string,
@@ -31,9 +30,9 @@ export function createPostCache<
   const isPresent = (post: Post | RemovedPost): post is Post =>
     post.status !== 'removed';
 
-  function known(client: QueryClient, queryKey: QueryKey): Post[] {
+  function known(client: QueryClient): Post[] {
     return client
-      .getQueriesData<List>({queryKey})
+      .getQueriesData<List>({queryKey: lists})
       .flatMap(([, list]) => postsOf(list));
   }
 
@@ -56,7 +55,11 @@ export function createPostCache<
     }
   }
 
-  function useList(path: string, search?: Search) {
+  function useList(
+    path: string,
+    search: Search,
+    belongs: (post: Post) => boolean,
+  ) {
     const client = useQueryClient();
     const query = useInfiniteQuery({
       ...BY_CURSOR,
@@ -71,7 +74,7 @@ export function createPostCache<
       },
       // So a new filter or position answers at once, and offline too.
       placeholderData() {
-        const posts = known(client, [...lists, path]);
+        const posts = known(client).filter(belongs);
         return posts.length > 0
           ? {pages: [{posts, next_cursor: null}], pageParams: ['']}
           : undefined;
@@ -79,7 +82,10 @@ export function createPostCache<
       meta: {persist: true},
     });
     const {data} = query;
-    const posts = useMemo(() => uniqBy(postsOf(data), ({id}) => id), [data]);
+    const posts = useMemo(
+      () => uniqBy(postsOf(data), ({id}) => id).filter(belongs),
+      [data, belongs],
+    );
     return {query, posts};
   }
 
@@ -88,7 +94,7 @@ export function createPostCache<
     return useQuery<Post>({
       queryKey: keyOf(id),
       queryFn: ({signal}) => api.get(`/${plural}/${id}`, {}, signal),
-      initialData: () => known(client, lists).find(post => post.id === id),
+      initialData: () => known(client).find(post => post.id === id),
       meta: {persist: true},
     });
   }

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import type {Circle} from '../../../contract/geo';
 import {SPACE} from '../../styles';
-import {Button, EmptyState, PagedList, QueryFallback} from '../../ui';
+import {Button, EmptyState, PagedList} from '../../ui';
 import {SectionHeading} from '../feeds/SectionHeading';
 import {WidenButton} from '../feeds/WidenButton';
 import {countLoaded} from './countLoaded';
@@ -78,13 +78,7 @@ export function Board({circle}: {circle: Circle}) {
           />
         </View>
       }
-      empty={
-        query.isPlaceholderData ? (
-          <QueryFallback query={query} />
-        ) : (
-          <NoRequests />
-        )
-      }
+      empty={<NoRequests />}
     />
   );
 }

@@ -32,7 +32,7 @@ export function LookingForScreen() {
       }>
       {circle ? (
         <>
-          <AreaNotices plural="requests" />
+          <AreaNotices offline="You can reply once you’re back." />
           <Board circle={circle} />
         </>
       ) : (

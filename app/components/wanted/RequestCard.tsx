@@ -22,7 +22,7 @@ import {RequestSummary, WORDS_INDENT} from './RequestSummary';
 
 interface Props {
   request: WantedRequest;
-  origin?: Point;
+  origin: Point;
 }
 
 /** A neighbour's request. A tap shows its whole note, with Report and Block. */
@@ -34,6 +34,7 @@ export function RequestCard({request, origin}: Props) {
     author: request.poster,
   });
   const {title, note: message} = request;
+  const distance = formatDistance(distanceMetres(origin, request), true);
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => showMenu({title, message, actions})}>
@@ -52,7 +53,7 @@ export function RequestCard({request, origin}: Props) {
           </Text>
           <Text variant="detail" color="muted">
             {dotted(
-              origin && formatDistance(distanceMetres(origin, request), true),
+              distance.replace('About ', '~'),
               formatAgo(request.created_at, now),
             )}
           </Text>

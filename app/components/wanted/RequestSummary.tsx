@@ -43,5 +43,5 @@ export function RequestSummary({request, corner, whole, children}: Props) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md},
   words: {flex: 1, gap: 3},
-  title: {flex: 1},
+  title: {flex: 1, minWidth: 0},
 });

@@ -21,19 +21,21 @@ const newestFirst = (requests: WantedRequest[]) =>
   orderBy(requests, ['created_at', 'id'], ['desc']);
 
 export function useNeighboursRequests(circle: Circle) {
-  const {query, posts} = useList('/requests', circle);
-  const requests = posts.filter(
+  const {query, posts} = useList(
+    '/requests',
+    circle,
     post => post.status === 'open' && !post.mine && isWithin(circle, post),
   );
-  return {query, requests: newestFirst(requests)};
+  return {query, requests: newestFirst(posts)};
 }
 
 export function useOwnRequests(status?: RequestStatus) {
-  const {query, posts} = useList('/me/requests', {status});
-  const requests = posts.filter(
+  const {query, posts} = useList(
+    '/me/requests',
+    {status},
     post => post.mine && (!status || post.status === status),
   );
-  return {query, requests: newestFirst(requests)};
+  return {query, requests: newestFirst(posts)};
 }
 
 /** Only the server can match, so whatever decides a match is in the key. */
