@@ -1,5 +1,5 @@
 import {range} from 'es-toolkit';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Svg, {
   Circle,
   Defs,
@@ -45,7 +45,7 @@ export function StreetScene() {
   const {surface, coral} = useColors();
   const {block, house, park, tree, road} = STREET_COLORS[useAppearance()];
   return (
-    <>
+    <View style={StyleSheet.absoluteFill}>
       <Svg
         width="100%"
         height="99%"
@@ -97,6 +97,6 @@ export function StreetScene() {
         </Defs>
         <Rect width="100%" height="100%" fill="url(#fade)" />
       </Svg>
-    </>
+    </View>
   );
 }

@@ -15,12 +15,20 @@ interface ThunkTools {
   queryClient: QueryClient;
 }
 
+/** The state is tiny, so a slow check says only that the machine is busy. */
+const UNTIMED = {warnAfter: Infinity};
+
 const reducer = combineSlices(sessionSlice, filtersSlice);
 
 export function createStore(extraArgument: ThunkTools) {
   return configureStore({
     reducer,
-    middleware: defaults => defaults({thunk: {extraArgument}}),
+    middleware: defaults =>
+      defaults({
+        thunk: {extraArgument},
+        immutableCheck: UNTIMED,
+        serializableCheck: UNTIMED,
+      }),
   });
 }
 

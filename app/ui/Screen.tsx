@@ -1,8 +1,10 @@
-import type {ReactNode} from 'react';
+import {createContext, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, SPACE} from '../styles';
+
+export const ShrinksForKeyboard = createContext(false);
 
 interface Props {
   header?: ReactNode;
@@ -16,15 +18,18 @@ interface Props {
 export function Screen({header, footer, plain, children}: Props) {
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACE.md);
+  const shrinks = footer !== undefined;
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      enabled={Boolean(footer)}
+      enabled={shrinks}
       // The keyboard covers the home bar, so its inset isn't needed twice.
       keyboardVerticalOffset={SPACE.md - paddingBottom}
       style={[styles.screen, plain && styles.plain]}>
       {header}
-      <View style={styles.body}>{children}</View>
+      <View style={styles.body}>
+        <ShrinksForKeyboard value={shrinks}>{children}</ShrinksForKeyboard>
+      </View>
       {footer ? (
         <View style={[styles.footer, {paddingBottom}]}>{footer}</View>
       ) : null}

@@ -1,8 +1,12 @@
-import type {ComponentProps} from 'react';
+import {use, type ComponentProps} from 'react';
 import {StyleSheet} from 'react-native';
-import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACE} from '../styles';
+import {ShrinksForKeyboard} from './Screen';
 
 /** Keeps the caret clear of a screen's footer, which rides on the keyboard. */
 const FOOTER_CLEARANCE = 100;
@@ -13,9 +17,12 @@ export function ScrollBody({
   ...props
 }: ComponentProps<typeof KeyboardAwareScrollView>) {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACE.lg);
+  const keyboardHeight = useKeyboardState(state => state.height);
+  const alreadyCleared = use(ShrinksForKeyboard) ? keyboardHeight : 0;
   return (
     <KeyboardAwareScrollView
       bottomOffset={FOOTER_CLEARANCE}
+      extraKeyboardSpace={-alreadyCleared}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       {...props}

@@ -11,12 +11,14 @@ interface Props<Value> {
   value: Value;
   /** For a control over a map. */
   floating?: boolean;
+  /** Fills the row. Without this it is as wide as its options. */
+  wide?: boolean;
   style?: StyleProp<ViewStyle>;
   onChange(value: Value): void;
 }
 
 export function Segmented<Value extends string>(props: Props<Value>) {
-  const {label, options, value, floating, style, onChange} = props;
+  const {label, options, value, floating, wide, style, onChange} = props;
   const styles = useStyles();
   const chosenStyle = floating ? styles.tinted : styles.raised;
   return (
@@ -33,7 +35,7 @@ export function Segmented<Value extends string>(props: Props<Value>) {
             role="radio"
             aria-checked={chosen}
             aria-label={option.label}
-            style={styles.target}
+            style={[styles.target, wide && styles.wide]}
             onPress={() => onChange(option.value)}>
             <View style={[styles.segment, chosen && chosenStyle]}>
               {option.icon ? (
@@ -58,7 +60,8 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.divider,
   },
   floating: {backgroundColor: colors.surface, boxShadow: SHADOW.floating},
-  target: {flexGrow: 1, padding: 3},
+  target: {padding: 3},
+  wide: {flexGrow: 1},
   segment: {
     flexGrow: 1,
     alignItems: 'center',

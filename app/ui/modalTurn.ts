@@ -1,4 +1,5 @@
 import {useCallback, useId, useLayoutEffect, useSyncExternalStore} from 'react';
+import {Keyboard} from 'react-native';
 import {createCell} from '../services/cell';
 
 const wanting = createCell<string[]>([]);
@@ -28,6 +29,8 @@ export function useModalTurn(wanted: boolean) {
 
   useLayoutEffect(() => {
     if (wanted) {
+      // A modal doesn't hear of a keyboard that was already up.
+      Keyboard.dismiss();
       wanting.set([...wanting.get(), id]);
       return () => wanting.set(wanting.get().filter(other => other !== id));
     }
