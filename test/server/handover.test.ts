@@ -165,6 +165,33 @@ describe('Reserve', () => {
     expect((await tom.get(itemPath)).reserved).toBe(true);
   });
 
+  it('is never left on a taken item, however the steps race', async () => {
+    const {maya, tom, leo, itemPath, withTom, withLeo} = await scene();
+    const steps = () => [
+      reserve(maya, withTom),
+      tom.send('DELETE', `${withTom.path}/reservation`),
+      reserve(maya, withLeo),
+      maya.send('POST', `${withTom.path}/share-address`, {address}),
+      leo.send('POST', `${withLeo.path}/messages`, {body: 'Any news?'}),
+      tom.send('POST', `${withTom.path}/read`),
+    ];
+    const answers = await Promise.all([
+      ...steps(),
+      ...steps(),
+      maya.send('POST', `${itemPath}/taken`),
+      ...steps(),
+    ]);
+
+    expect(
+      answers.filter(({status}) => status !== 200 && status !== 409),
+    ).toEqual([]);
+    expect((await leo.get(itemPath)).reserved).toBe(false);
+    expect((await maya.get('/threads')).threads).toMatchObject([
+      {reservation: null},
+      {reservation: null},
+    ]);
+  });
+
   it('ends with Mark taken, of which everyone who asked hears', async () => {
     const {maya, tom, leo, itemPath, withTom} = await scene();
     await reserve(maya, withTom, inHours(2));

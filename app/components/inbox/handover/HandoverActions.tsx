@@ -67,14 +67,16 @@ export function HandoverActions({thread, post, tucked}: Props) {
               onPress={showReservation}
             />
           )}
-          {!reservation && post.location_type === 'home' && (
-            <Chip
-              label="Reserve"
-              icon="bookmark-outline"
-              style={styles.action}
-              onPress={() => setReserving(true)}
-            />
-          )}
+          {!reservation &&
+            !thread.read_only &&
+            post.location_type === 'home' && (
+              <Chip
+                label="Reserve"
+                icon="bookmark-outline"
+                style={styles.action}
+                onPress={() => setReserving(true)}
+              />
+            )}
           {mine && (
             <Chip
               label="Mark taken"
