@@ -37,7 +37,12 @@ export function Segmented<Value extends string>(props: Props<Value>) {
             aria-label={option.label}
             style={[styles.target, wide && styles.wide]}
             onPress={() => onChange(option.value)}>
-            <View style={[styles.segment, chosen && chosenStyle]}>
+            <View
+              style={[
+                styles.segment,
+                wide && styles.wide,
+                chosen && chosenStyle,
+              ]}>
               {option.icon ? (
                 <Icon name={option.icon} color={color} />
               ) : (
@@ -60,10 +65,9 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.divider,
   },
   floating: {backgroundColor: colors.surface, boxShadow: SHADOW.floating},
-  target: {padding: 3},
+  target: {flexDirection: 'row', padding: 3},
   wide: {flexGrow: 1},
   segment: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACE.md - 1,
