@@ -1,0 +1,204 @@
+import {postEvent} from '../support/eventFixtures';
+import {freshSpot, offset} from '../support/fixtures';
+import {button, openTab, shown} from './feedLocators';
+import {expect, test} from './support/fixtures';
+
+/** From the top of the screen down: the list recycles its rows in any order. */
+function expectCards(phone, ...texts) {
+  const read = () =>
+    button(phone, /14 Pemble St/).evaluateAll(cards =>
+      cards
+        .sort(
+          (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,
+        )
+        .map(card => card.textContent),
+    );
+  return expect
+    .poll(read)
+    .toEqual(texts.map(text => expect.stringContaining(text)));
+}
+
+test('Acceptance check 7: Event to calendar', async ({
+  neighbourhood,
+  openPhone,
+}) => {
+  const at = freshSpot();
+  const host = await neighbourhood.signUp('Isla');
+  const user = await neighbourhood.signUp('Maya');
+  const phone = await openPhone({user, at, permissions: {calendar: 'denied'}});
+  await openTab(phone, 'Events');
+  await expect(shown(phone, 'No events nearby yet')).toBeVisible();
+
+  const event = await postEvent(host, {
+    ...offset(at, 700),
+    title: 'Lemons and herbs',
+    type: 'free_food',
+    food_kind: 'garden',
+    food_confirmed: true,
+    anonymous: true,
+    allow_messages: false,
+  });
+  await button(phone, /Lemons and herbs.*14 Pemble St.*700 m/).click();
+  await expect(shown(phone, 'Hosted by Anonymous')).toBeVisible();
+  await expect(button(phone, 'Message')).toHaveCount(0);
+
+  await test.step('a refusal leads to Settings', async () => {
+    await button(phone, 'Add to calendar').click();
+    await button(phone, 'Open Settings').click();
+    await expect.poll(phone.openedUrls).toEqual(['app-settings:']);
+  });
+
+  await test.step('one tap adds it, and a second adds nothing', async () => {
+    await phone.setPermission('calendar', 'unasked');
+    await button(phone, 'Add to calendar').click();
+    await phone.choose('Allow');
+    await button(phone, 'Added').click();
+    await expect(shown(phone, 'already in your calendar')).toBeVisible();
+    expect(await phone.calendarEntries()).toMatchObject([
+      {
+        title: 'Lemons and herbs',
+        startsAt: event.starts_at,
+        endsAt: event.ends_at,
+        location: '14 Pemble St, Wrenmoor',
+      },
+    ]);
+  });
+
+  await test.step('a changed event is announced, and can be added again', async () => {
+    await host.patch(`/events/${event.id}`, {address: '6 Fernlock Ave'});
+    await phone.tapNotification('New place: Lemons and herbs');
+    await button(phone, 'Add to calendar').click();
+    await expect
+      .poll(phone.calendarEntries)
+      .toMatchObject([{}, {location: '6 Fernlock Ave'}]);
+    await host.post(`/events/${event.id}/cancel`);
+    await expect(shown(phone, 'The host cancelled this event.')).toBeVisible();
+  });
+});
+
+test('Acceptance check 8: Event validation', async ({
+  neighbourhood,
+  town,
+  openPhone,
+}) => {
+  const user = await neighbourhood.signUp('Maya');
+  const ownEvents = async () => (await user.get('/me/events')).events;
+  const phone = await openPhone({user, at: town});
+  await openTab(phone, 'Events');
+  await button(phone, 'Create event').click();
+  await phone.getByRole('radio', {name: 'Garage sale'}).click();
+  await phone.getByRole('textbox', {name: 'Title'}).fill('Spare plums');
+
+  await phone.getByLabel('End time').fill('07:00');
+  await button(phone, 'Post event').click();
+  await expect(phone.getByRole('alert')).toHaveText(
+    /end time must be after the start time/,
+  );
+  await phone.expectAccessible();
+
+  await phone.getByLabel('End time').fill('11:30');
+  await phone.getByRole('radio', {name: 'Free food'}).click();
+  await phone.getByRole('radio', {name: 'Garden produce'}).click();
+  await button(phone, 'Post event').click();
+  await expect(phone.getByRole('alert')).toHaveText(/Confirm that it’s only/);
+  expect(await ownEvents()).toEqual([]);
+
+  await phone.getByRole('checkbox').click();
+  await button(phone, 'Post event').click();
+  await expect(shown(phone, '8:00 am – 11:30 am')).toBeVisible();
+
+  await button(phone, 'Edit').click();
+  await phone.getByLabel('Start time').fill('09:15');
+  await button(phone, 'Save changes').click();
+  await expect(shown(phone, '9:15 am – 11:30 am')).toBeVisible();
+
+  await button(phone, 'Cancel event').click();
+  await button(phone, 'Yes, cancel it').click();
+  await button(phone, 'Back').click();
+  await expect(button(phone, /Spare plums/)).toHaveCount(0);
+  expect(await ownEvents()).toMatchObject([
+    {status: 'cancelled', food_kind: 'garden'},
+  ]);
+});
+
+test('The list and the map follow the filter and the clock', async ({
+  neighbourhood,
+  openPhone,
+}) => {
+  const at = freshSpot();
+  const host = await neighbourhood.signUp('Isla');
+  await postEvent(host, {
+    ...offset(at, 300),
+    title: 'Big sale',
+    start: 1,
+    end: 3,
+  });
+  await postEvent(host, {
+    ...offset(at, -300),
+    title: 'All must go',
+    type: 'moving_sale',
+    start: 99,
+  });
+  const phone = await openPhone({user: await neighbourhood.signUp('Maya'), at});
+  async function passHours(hours) {
+    await neighbourhood.passHours(hours);
+    await phone.syncClock();
+  }
+
+  await openTab(phone, 'Events');
+  await phone.getByRole('radio', {name: 'Moving'}).click();
+  await expectCards(phone, 'All must go');
+  await phone.getByRole('radio', {name: 'Map view'}).click();
+  await button(phone, 'All must go').click();
+  await expectCards(phone, 'All must go');
+  await expect(button(phone, 'Big sale')).toHaveCount(0);
+
+  await phone.getByRole('radio', {name: 'List view'}).click();
+  await phone.getByRole('radio', {name: 'All'}).click();
+  await expectCards(phone, 'Garage saleBig sale', 'All must go');
+  await passHours(1.1);
+  await expectCards(phone, 'On nowBig sale', 'All must go');
+  await phone.expectAccessible();
+  await passHours(2);
+  await expectCards(phone, 'All must go', 'EndedBig sale');
+  await passHours(24);
+  await expectCards(phone, 'All must go');
+});
+
+test('A Sydney sale as daylight saving starts keeps its time on a phone in Perth', async ({
+  neighbourhood,
+  openPhone,
+}) => {
+  const {db, server, signUp} = neighbourhood;
+  const seconds = (Date.parse('2027-09-25') - server.clock.now()) / 1000;
+  await server.clock.advance(db, seconds);
+  try {
+    const at = freshSpot();
+    const host = await signUp('Isla');
+    const {id} = await postEvent(host, at);
+    const launch = {target: {type: 'event', id}};
+
+    const sydney = await openPhone({user: host, at, launch});
+    await button(sydney, 'Edit').click();
+    await sydney.getByLabel('Start time').fill('08:00');
+    await sydney.getByLabel('End time').fill('13:00');
+    await sydney.getByLabel('Start date').fill('2027-10-03');
+    await button(sydney, 'Save changes').click();
+    await expect(shown(sydney, 'Sunday 3 October')).toBeVisible();
+
+    const timeZone = 'Australia/Perth';
+    const perth = await openPhone({user: await signUp('Maya'), at, timeZone});
+    await openTab(perth, 'Events');
+    await expect(shown(perth, '8:00 am – 1:00 pm · Sydney time')).toBeVisible();
+    await button(perth, /^Add to calendar/).click();
+    await expect.poll(perth.calendarEntries).toMatchObject([
+      {
+        startsAt: '2027-10-02T21:00:00.000Z',
+        endsAt: '2027-10-03T02:00:00.000Z',
+        timeZone: 'Australia/Sydney',
+      },
+    ]);
+  } finally {
+    await server.clock.advance(db, -seconds);
+  }
+});
