@@ -1,0 +1,161 @@
+import {snapToGrid} from '../../contract/privacyGrid';
+import {freshSpot} from '../support/fixtures';
+import {expect, test} from './support/fixtures';
+import {answer, button, launchOn, shown} from './support/itemScreens';
+
+async function posted({signUp}, fields?) {
+  const at = freshSpot();
+  const [maya, tom] = await Promise.all([signUp('Maya'), signUp('Tom')]);
+  const photos = [await maya.uploadPhoto(), await maya.uploadPhoto()];
+  const item = await maya.postItem({
+    ...at,
+    photo_ids: photos.map(photo => photo.id),
+    ...fields,
+  });
+  return {at, maya, tom, item, path: `/items/${item.id}`};
+}
+
+const pinOf = (phone, item) => phone.getByRole('button', {name: item.title});
+
+test('Acceptance check 5: Gone reports', async ({neighbourhood, openPhone}) => {
+  const {at, maya, tom, item, path} = await posted(neighbourhood);
+  const [giver, finder] = await Promise.all([
+    openPhone({user: maya, at}),
+    openPhone({user: tom, at, launch: launchOn(item)}),
+  ]);
+  await expect(pinOf(giver, item)).toBeVisible();
+  await button(finder, 'Still there').click();
+  await expect(shown(finder, 'Still there just now')).toBeVisible();
+
+  for (const name of ['Leo', 'Isla']) {
+    await (await neighbourhood.signUp(name)).post(`${path}/gone`);
+  }
+  await expect(shown(finder, '2 people say it’s gone')).toBeVisible();
+  await button(finder, 'Gone').click();
+  await expect(button(finder, 'See what else is nearby')).toBeVisible();
+
+  await expect(pinOf(giver, item)).toBeHidden();
+  await giver.tapNotification('Neighbours say it’s gone');
+  await expect(shown(giver, 'It left the map just now')).toBeVisible();
+});
+
+test('Acceptance check 6: Expiry', async ({neighbourhood, openPhone}) => {
+  const {at, maya, item} = await posted(neighbourhood);
+  const phone = await openPhone({user: maya, at});
+  await expect(pinOf(phone, item)).toBeVisible();
+  await neighbourhood.passHours(73);
+  await phone.syncClock();
+  await expect(pinOf(phone, item)).toBeHidden();
+
+  await phone.getByRole('tab', {name: 'Profile'}).click();
+  await phone.getByRole('button', {name: 'My posts'}).click();
+  await expect(phone.getByRole('group', {name: item.title})).toContainText(
+    'Expired',
+  );
+  await phone.expectAccessible();
+
+  await button(phone, 'Post again').click();
+  await button(phone, 'Post it free').click();
+  await expect(shown(phone, 'Ends in 3 days')).toBeVisible();
+  expect((await maya.get('/me/items')).items).toMatchObject([
+    {status: 'active', title: item.title, photos: [{}, {}]},
+    {status: 'expired', photos: item.photos},
+  ]);
+});
+
+test('a giver edits, extends and rehomes an item, and is asked before anything is revealed', async ({
+  neighbourhood,
+  openPhone,
+}) => {
+  const {at, maya, tom, item, path} = await posted(neighbourhood, {
+    location_type: 'home',
+    anonymous: true,
+  });
+  const phone = await openPhone({user: maya, at, launch: launchOn(item)});
+
+  await button(phone, 'Edit').click();
+  await button(phone, 'Photo 2, uploaded').click();
+  await answer(phone, 'Make it the cover');
+  await phone.getByRole('radio', {name: 'On the kerb'}).click();
+  await expect(shown(phone, 'Everyone will see the exact spot')).toBeVisible();
+  await answer(phone, 'Show the exact spot');
+  await phone.getByRole('switch', {name: 'Post anonymously'}).click();
+  await answer(phone, 'Stay anonymous');
+  await button(phone, 'Save changes').click();
+  await expect(shown(phone, 'Ends in 3 days')).toBeVisible();
+  expect(await tom.get(path)).toMatchObject({
+    ...at,
+    poster: null,
+    photos: item.photos.toReversed(),
+  });
+
+  const extend = phone.getByRole('button', {name: 'Extend by 3 days'});
+  await extend.click();
+  await expect(shown(phone, 'Ends in 6 days')).toBeVisible();
+  await expect(extend).toBeHidden();
+
+  await button(phone, 'Mark taken').click();
+  await answer(phone, 'Yes, it’s taken');
+  await expect(shown(phone, 'One less thing in landfill')).toBeVisible();
+  await answer(phone, 'Done');
+  expect((await tom.get(path)).status).toBe('taken');
+
+  await button(phone, 'Delete').click();
+  await answer(phone, 'Delete item');
+  await expect(shown(phone, 'Item deleted')).toBeVisible();
+  expect((await tom.send('GET', path)).status).toBe(404);
+});
+
+test('a finder opens a link, and has the home’s address only once it is shared', async ({
+  neighbourhood,
+  openPhone,
+}) => {
+  const {at, maya, tom, item, path} = await posted(neighbourhood, {
+    location_type: 'home',
+  });
+  const phone = await openPhone({
+    user: tom,
+    at,
+    launch: {url: `kerbfind://item/${item.id}`},
+  });
+  async function expectDirectionsTo({lat, lng}) {
+    await button(phone, 'Directions').click();
+    await expect
+      .poll(async () => decodeURIComponent((await phone.openedUrls()).at(-1)))
+      .toContain(`${lat},${lng}`);
+  }
+  await expectDirectionsTo(snapToGrid(at));
+
+  await phone.getByRole('button', {name: 'Next photo'}).click();
+  await expect(
+    phone.getByRole('button', {name: 'Showing 2 of 2'}),
+  ).toBeVisible();
+  await button(phone, 'Share').click();
+  await expect
+    .poll(phone.shares)
+    .toEqual([
+      {
+        title: item.title,
+        url: `${neighbourhood.server.url}/share/item/${item.id}`,
+      },
+    ]);
+  await phone.choose('Cancel');
+
+  const thread = await tom.post('/threads', {
+    parent_type: 'item',
+    parent_id: item.id,
+  });
+  await tom.post(`/threads/${thread.id}/messages`, {body: 'May I have it?'});
+  await maya.post(`/threads/${thread.id}/share-address`, {
+    address: '18 Quillet St',
+  });
+  await expect(shown(phone, '18 Quillet St')).toBeVisible();
+  await maya.patch(path, {title: 'Oak dining chair'});
+  await expect(
+    phone.getByRole('heading', {name: 'Oak dining chair'}),
+  ).toBeVisible();
+  await expectDirectionsTo(at);
+
+  await maya.delete(path);
+  await expect(shown(phone, 'No longer available')).toBeVisible();
+});

@@ -1,0 +1,34 @@
+import {expect} from '@playwright/test';
+
+export const button = (phone, name) =>
+  phone.getByRole('button', {name, exact: true});
+
+/** Text on the screen in front, not on those beneath it. */
+export const shown = (phone, text) =>
+  phone.getByText(text).filter({visible: true});
+
+export const launchOn = item => ({target: {type: 'item', id: item.id}});
+
+/** Presses a button in one of the app's sheets, and waits for the sheet to leave. */
+export async function answer(phone, name) {
+  const choice = phone.getByRole('dialog').getByRole('button', {name});
+  await choice.click();
+  await expect(choice).toBeHidden();
+}
+
+export async function startPosting(phone) {
+  await button(phone, 'Post an item').first().click();
+}
+
+export async function addPhotos(phone, photos) {
+  await phone.getByRole('button', {name: 'Add photos'}).click();
+  await answer(phone, 'Choose from library');
+  await phone.pickPhotos(photos);
+}
+
+export async function describeItem(phone, title, where = 'On the kerb') {
+  await phone.getByLabel('Title').fill(title);
+  for (const name of ['Homewares', 'Good', where]) {
+    await phone.getByRole('radio', {name}).click();
+  }
+}
