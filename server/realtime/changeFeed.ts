@@ -1,10 +1,6 @@
-import pLimit from 'p-limit';
-import pRetry from 'p-retry';
-import pg from 'pg';
 import type {Logger} from 'pino';
-import {unavailable} from '../problem';
+import {Listener} from './listener';
 
-const TIMEOUT_MS = 5000;
 /** A bulk update is delivered in parts, so that requests are served in between. */
 const MOST_IN_A_BATCH = 200;
 
@@ -22,6 +18,8 @@ export interface Change<Columns> {
 
 type Announcement = Change<unknown> & {table: string};
 
+const callEach = (steps: (() => void)[]) => steps.forEach(step => step());
+
 /** Committed changes from every process, and from the moderator's console. */
 export class ChangeFeed {
   /** The number of the latest change to an item that has arrived. */
@@ -30,17 +28,21 @@ export class ChangeFeed {
   private readonly mirrors: ((change: Announcement) => void)[] = [];
   private readonly listeners: ((batch: Announcement[]) => Promise<void>)[] = [];
   private readonly gapListeners: (() => void)[] = [];
-  private readonly stopped = new AbortController();
+  private readonly doubtListeners: (() => void)[] = [];
   private readonly waiting: Announcement[] = [];
-  private readonly oneTripAtATime = pLimit(1);
-  private nextTrip?: Promise<void>;
+  private readonly source: Listener;
   private delivering?: Promise<void>;
-  private client?: pg.Client;
 
   constructor(
-    private readonly connectionString: string,
+    connectionString: string,
     private readonly log: Logger,
-  ) {}
+  ) {
+    this.source = new Listener(connectionString, log, {
+      onPayload: payload => this.receive(payload),
+      onListening: () =>
+        callEach([...this.doubtListeners, ...this.gapListeners]),
+    });
+  }
 
   /** Listeners get batches in commit order, and take turns in the order added. */
   on<Columns>(
@@ -64,70 +66,30 @@ export class ChangeFeed {
     });
   }
 
-  /** `listener` is called when changes may have been missed, before more flow. */
+  /** For a cache: `forget` is called whenever it may have missed a change. */
+  onDoubt(forget: () => void): void {
+    this.doubtListeners.push(forget);
+  }
+
+  /** `listener` is called once changes flow again after some may have been missed. */
   onGap(listener: () => void): void {
     this.gapListeners.push(listener);
   }
 
-  /**
-   * Resolves once the mirrors hold all that was committed before the call, because
-   * PostgreSQL sends waiting notifications ahead of an answer. Callers share a trip.
-   */
-  caughtUp(): Promise<void> {
-    this.nextTrip ??= this.oneTripAtATime(async () => {
-      this.nextTrip = undefined;
-      const {client} = this;
-      if (!client) {
-        throw unavailable('Kerbfind', new Error('The change feed is down'));
-      }
-      await client.query('').catch(async (error: unknown) => {
-        await client.end();
-        throw unavailable('Kerbfind', error);
-      });
-    });
-    return this.nextTrip;
+  /** Resolves once no cache is behind any commit made before the call. */
+  async caughtUp(): Promise<void> {
+    if (!(await this.source.roundTrip())) {
+      callEach(this.doubtListeners);
+    }
   }
 
-  async start(): Promise<void> {
-    const client = new pg.Client({
-      connectionString: this.connectionString,
-      connectionTimeoutMillis: TIMEOUT_MS,
-      query_timeout: TIMEOUT_MS,
-      keepAlive: true,
-      application_name: 'kerbfind changes',
-    });
-    client.on('error', err => this.log.warn({err}, 'Lost the change feed'));
-    client.on('notification', ({payload = ''}) => this.receive(payload));
-    await client.connect();
-    await client.query('listen changes');
-    if (this.stopped.signal.aborted) {
-      return client.end();
-    }
-    client.once('end', () => this.restart());
-    this.reportGap();
-    this.client = client;
+  start(): Promise<void> {
+    return this.source.start();
   }
 
   async stop(): Promise<void> {
-    this.stopped.abort();
-    await this.client?.end();
+    await this.source.stop();
     await this.delivering;
-  }
-
-  private restart() {
-    this.client = undefined;
-    if (!this.stopped.signal.aborted) {
-      pRetry(() => this.start(), {
-        forever: true,
-        minTimeout: 100,
-        maxTimeout: 2000,
-        signal: this.stopped.signal,
-      }).catch(() => this.log.debug('The change feed has stopped'));
-    }
-  }
-
-  private reportGap() {
-    this.gapListeners.forEach(listener => listener());
   }
 
   private receive(payload: string) {
@@ -150,7 +112,7 @@ export class ChangeFeed {
       for (const listener of this.listeners) {
         await listener(batch).catch((err: unknown) => {
           this.log.error({err}, 'A change was not delivered');
-          this.reportGap();
+          callEach(this.gapListeners);
         });
       }
     }

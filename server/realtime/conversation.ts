@@ -36,8 +36,9 @@ export function converse(
 ): void {
   let connection: Connection | undefined;
   const inTurn = pLimit(1);
+  // A slow link says nothing of the session, and must not sign anyone out.
   const authTimer = setTimeout(
-    () => socket.close(SESSION_ENDED),
+    () => socket.close(TRY_AGAIN_LATER),
     AUTH_TIMEOUT_MS,
   );
   const isOpen = () => socket.readyState === WebSocket.OPEN;

@@ -15,21 +15,19 @@ export interface LiveContext extends Context {
 /** Starts a feature's listening for changes, and gives the frames that it takes. */
 export type LiveFeature = (live: LiveContext) => FrameHandlers | void;
 
-function dropSilentSockets(sockets: WebSocketServer) {
-  const unanswered = new WeakSet<WebSocket>();
-  sockets.on('connection', socket =>
-    socket.on('pong', () => unanswered.delete(socket)),
-  );
-  return setInterval(() => {
-    for (const socket of sockets.clients) {
-      if (unanswered.has(socket)) {
-        socket.terminate();
-      } else {
-        unanswered.add(socket);
-        socket.ping();
-      }
+/** Each socket has its own timer: pinging ten thousand at once would hold up everything else. */
+function dropWhenSilent(socket: WebSocket) {
+  let answered = true;
+  const heartbeat = setInterval(() => {
+    if (answered) {
+      answered = false;
+      socket.ping();
+    } else {
+      socket.terminate();
     }
   }, HEARTBEAT_MS);
+  socket.on('pong', () => (answered = true));
+  socket.once('close', () => clearInterval(heartbeat));
 }
 
 export async function startLiveServer(
@@ -56,7 +54,7 @@ export async function startLiveServer(
   ).set('ping', connection => connection.send({type: 'pong'}));
 
   await changes.start();
-  const heartbeat = dropSilentSockets(sockets);
+  sockets.on('connection', dropWhenSilent);
   sockets.on('connection', socket =>
     converse(socket, context, connections, handlers),
   );
@@ -68,7 +66,6 @@ export async function startLiveServer(
 
   return {
     closeSockets() {
-      clearInterval(heartbeat);
       sockets.close();
       closeAll();
     },

@@ -189,10 +189,8 @@ it('forgets what it had cached when it may have missed a change', async () => {
     await tx.run(sql`alter table items enable trigger announce`);
   });
   await db.run(sql`
-    select pg_terminate_backend(pid) from pg_stat_activity
+    select pg_terminate_backend(pid, 5000) from pg_stat_activity
     where datname = current_database() and application_name = 'kerbfind changes'`);
 
-  await expect
-    .poll(() => leo.get('/items/map', spot))
-    .toMatchObject({total: 0});
+  expect(await titlesFor(spot)).toEqual([]);
 });

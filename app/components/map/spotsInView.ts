@@ -1,4 +1,4 @@
-import {clamp, compact} from 'es-toolkit';
+import {clamp, compact, sortBy} from 'es-toolkit';
 import Supercluster from 'supercluster';
 import {MOST_MARKERS} from '../../../contract/markers';
 import type {MapRegion} from '../../services/ports/maps';
@@ -46,5 +46,6 @@ export function spotsInView(
           : [properties.point],
       ),
     );
-  return compact(spots);
+  // In a steady order: the iPhone's map removes and re-adds a marker that changes its turn.
+  return sortBy(compact(spots), ['id']);
 }

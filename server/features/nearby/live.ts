@@ -4,14 +4,14 @@ import {parse} from '../../parse';
 import type {LiveFeature} from '../../realtime/liveServer';
 import {requireTierFor} from '../billing/tierGuard';
 import {fanOut} from './fanOut';
-import {itemCacheOf} from './itemCache';
+import {findCachedItems} from './itemCache';
 import type {ListingRow} from './listing';
 import {Subscription, subscriptionsOf, watchesOf} from './subscriptions';
 
 export const followItems: LiveFeature = live => {
   live.changes.on<ListingRow>('items', async changes => {
     const ids = uniq(changes.map(({row}) => row.id));
-    const rows = await itemCacheOf(live).read(ids);
+    const rows = await findCachedItems(live, ids);
     for (const change of changes) {
       fanOut(live, change, rows.get(change.row.id));
     }

@@ -56,7 +56,7 @@ export class Matcher {
   matches(listing: Listing, viewer: Viewer, now: number): boolean {
     return (
       this.encircles(listing) &&
-      this.filters.every(passes => passes(listing, now)) &&
+      this.passesFilters(listing, now) &&
       !(viewer.blockedPersonas.size > 0 && hasBlocked(viewer, listing))
     );
   }
@@ -78,5 +78,14 @@ export class Matcher {
       : tile.listings.filter(
           each => each.expiresAt > time && this.matches(each, viewer, time),
         );
+  }
+
+  private passesFilters(listing: Listing, now: number) {
+    for (const passes of this.filters) {
+      if (!passes(listing, now)) {
+        return false;
+      }
+    }
+    return true;
   }
 }

@@ -16,10 +16,9 @@ function searchRoute<Search extends ItemSearch>(
   schema: z.ZodType<Search>,
   answer: (call: Call, search: Search) => Promise<object>,
 ) {
-  return route('get', path, async (call, {query}) => {
+  return route('get', path, (call, {query}) => {
     const search = parse(schema, query);
     requireTierFor(call, search);
-    await call.changes.caughtUp();
     return answer(call, search);
   });
 }

@@ -4,7 +4,7 @@ import type {Item} from '../../../contract/items';
 import type {ItemSearch} from '../../../contract/nearby';
 import type {Call} from '../../context';
 import {itemView} from '../items/views';
-import {itemCacheOf} from './itemCache';
+import {findCachedItems} from './itemCache';
 import type {Listing} from './listing';
 import {Matcher} from './matcher';
 import type {TileSummary} from './tile';
@@ -43,7 +43,10 @@ export async function withItems(
   origin?: Point,
 ): Promise<{listing: Listing; item: Item}[]> {
   const {viewer, now} = call;
-  const rows = await itemCacheOf(call).read(listings.map(({id}) => id));
+  const rows = await findCachedItems(
+    call,
+    listings.map(({id}) => id),
+  );
   return listings.flatMap(listing => {
     const row = rows.get(listing.id);
     if (row?.public_lat !== listing.lat || row.public_lng !== listing.lng) {

@@ -24,9 +24,9 @@ export function toViewer(session: SessionRow): Viewer {
   };
 }
 
-export function findSession(db: Database, tokenHash: Buffer) {
+export function findSession(db: Database, tokenHash: string) {
   return db.first<SessionRow>(
-    sql`${SELECT_SESSIONS} where token_hash = ${tokenHash}`,
+    sql`${SELECT_SESSIONS} where token_hash = decode(${tokenHash}, 'hex')`,
     {prepared: true},
   );
 }
@@ -40,11 +40,11 @@ export function findSessionsById(db: Database, ids: string[]) {
 export async function insertSession(
   {db, now}: Work,
   userId: string,
-  tokenHash: Buffer,
+  tokenHash: string,
 ) {
   await db.run(sql`
     insert into sessions (user_id, token_hash, last_used_at)
-    values (${userId}, ${tokenHash}, ${now})`);
+    values (${userId}, decode(${tokenHash}, 'hex'), ${now})`);
 }
 
 export async function touchSession({db, now}: Work, id: string) {

@@ -10,6 +10,7 @@ import {inTransaction, type Viewer, type Work} from '../../context';
 import {noSession, Problem} from '../../problem';
 import {upsertUser} from '../users/queries';
 import {meView} from '../users/views';
+import {sessionCacheOf} from './cache';
 import {
   deleteSessionsUnusedSince,
   findSession,
@@ -22,7 +23,7 @@ const SESSION_DAYS = 90;
 /** Recording every use would make each read a write. */
 const RECORD_USE_EVERY_MINUTES = 10;
 
-const hashToken = (token: string) => hash('sha256', token, 'buffer');
+const hashToken = (token: string) => hash('sha256', token);
 const idleCutoff = (now: Date) => subHours(now, SESSION_DAYS * 24);
 
 export async function signIn(
@@ -45,18 +46,29 @@ export async function signIn(
   });
 }
 
-export async function authenticate(
-  work: Work,
-  token: string | undefined,
-): Promise<Viewer> {
-  const session = token && (await findSession(work.db, hashToken(token)));
+/** Every signed-in call starts here, so none reads a cache that is behind the database. */
+export async function authenticate(work: Work, token = ''): Promise<Viewer> {
+  await work.changes.caughtUp();
+  const cache = sessionCacheOf(work);
+  const tokenHash = hashToken(token);
+  const recently = subMinutes(work.now, RECORD_USE_EVERY_MINUTES);
+  const known = cache.get(tokenHash);
+  if (known && known.lastUsedAt >= recently) {
+    return known.viewer;
+  }
+
+  const keep = cache.beginRead();
+  const session = await findSession(work.db, tokenHash);
   if (!session || session.last_used_at <= idleCutoff(work.now)) {
     throw noSession();
   }
-  if (session.last_used_at < subMinutes(work.now, RECORD_USE_EVERY_MINUTES)) {
+  const viewer = toViewer(session);
+  if (session.last_used_at < recently) {
     await touchSession(work, session.id);
+  } else {
+    keep(tokenHash, {viewer, lastUsedAt: session.last_used_at});
   }
-  return toViewer(session);
+  return viewer;
 }
 
 export function endIdleSessions({db, now}: Work): Promise<void> {
