@@ -29,6 +29,7 @@ create table streets (
 );
 
 create index on streets using gin (words) with (fastupdate = off);
+create index on streets using spgist (point(lng, lat));
 
 create table addresses (
   street_id bigint not null references streets on delete cascade,

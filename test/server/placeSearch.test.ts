@@ -27,12 +27,17 @@ await loadPlaces(
     house('1400', 'SW 11TH AVE', '', 500, {unit: 'APT 1'}),
     house('1400', 'SW 11TH AVE', '', 540, {unit: '# 2'}),
     house('3', '8 Mile Rd', 'Sallowby', 9500),
-    ...range(12).map(n => house('1', 'Tarn Way', `Vale ${n}`, 1000 + n)),
+    ...range(20).map(n => house('1', 'Tarn Way', `Vale ${n}`, 1000 + n)),
   ]),
 );
 await loadPlaces(
   server,
   [
+    ...range(9).map(n => ({
+      suburb: `St Orme Park ${n}`,
+      ...offset(town, 90_000),
+    })),
+    {suburb: 'St Orme', ...offset(town, 95_000)},
     {suburb: 'Tarn', postcode: '0800', ...offset(town, 40_000)},
     {suburb: 'Tarn', postcode: '0801', ...offset(town, 55_000)},
     {
@@ -73,6 +78,12 @@ test('the nearest comes first', async () => {
   );
 });
 
+test('a letter or two give the nearest matches, from close by and from afar', async () => {
+  const vales = range(8).map(n => `1 Tarn Way, Vale ${n}`);
+  expect(await addresses('1 t')).toEqual(vales);
+  expect(await addresses('1 t', offset(town, -50_000))).toEqual(vales);
+});
+
 test.each([
   ['27 ashvane st', '27 Ashvane Street, Wrenmoor'],
   ['27 Ashvane Road', '27 Ashvane Rd, Sallowby'],
@@ -80,6 +91,7 @@ test.each([
   ['Ashvane St 27', '27 Ashvane Street, Wrenmoor'],
   ['27 Ashvane St., Wrenmoor VIC 3999', '27 Ashvane Street, Wrenmoor'],
   ['27 Ashvane St, Wrenmoor, Australia', '27 Ashvane Street, Wrenmoor'],
+  ['27 ashvane st bldg u australia', '27 Ashvane Street, Wrenmoor'],
   ['29 ashvane st', '29A Ashvane Street, Wrenmoor'],
   ['3/27 ashvane st', '3/27 Ashvane Street, Wrenmoor'],
   ['Unit 3, 27 Ashvane St', '3/27 Ashvane Street, Wrenmoor'],
@@ -147,6 +159,12 @@ test('suburbs merge by name and state, and nearer streets don’t hide them', as
   ]);
   expect(await search('tarn new south')).toMatchObject([{area: 'NSW'}]);
   expect(await search('0801')).toMatchObject([{name: 'Tarn', area: 'VIC'}]);
+});
+
+test('a suburb typed in full leads nearer ones that only begin the same', async () => {
+  expect((await addresses('saint orme'))[0]).toBe('St Orme');
+  expect((await addresses('st orme vic'))[0]).toBe('St Orme');
+  expect((await addresses('st or'))[0]).toBe('St Orme Park 0');
 });
 
 test('no text breaks the search', async () => {

@@ -14,7 +14,7 @@ export function metresFrom({lat, lng}: Point): Sql {
   return sql`distance_m(${lat}, ${lng}, lat, lng)`;
 }
 
-function within(point: Point, metres: number): Sql {
+export function within(point: Point, metres: number): Sql {
   const boxes = boundsAround({...point, radius_km: metres / 1000}).map(
     ({south, west, north, east}) =>
       sql`point(lng, lat) <@ box(point(${west}, ${south}), point(${east}, ${north}))`,

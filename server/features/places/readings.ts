@@ -1,5 +1,5 @@
-import {uniq} from 'es-toolkit';
 import {plainWords} from '../../../contract/searchWords';
+import {isStreetType} from './abbreviations';
 import {readHouseNumber, UNIT_LABEL, type HouseNumber} from './houseNumbers';
 
 /** One way to understand what was typed. */
@@ -14,7 +14,7 @@ const UNIT = new RegExp(`${UNIT_LABEL.source}([a-z]?\\d\\w*|[a-z]\\b)/?`, 'i');
 const NUMBER = /(?<![^\s,])(?:\w+\s*\/\s*)?\d+[a-z]?(?:-\d+[a-z]?)?(?![^\s,])/i;
 
 function wordsOf(text: string) {
-  return uniq(plainWords(text)).slice(0, MOST_WORDS);
+  return plainWords(text).slice(0, MOST_WORDS);
 }
 
 /**
@@ -34,4 +34,19 @@ export function readingsOf(typed: string): Reading[] {
     });
   }
   return readings.filter(({words}) => words.length > 0);
+}
+
+/** The text up to the "Rd" or the comma that ends its street. Null if nothing follows. */
+export function cutAfterStreet(text: string): string | null {
+  const pieces = text.match(/[^\s,]+[\s,]*/g) ?? [];
+  const isWord = (piece = '') => /\p{L}{2}/u.test(piece);
+  const end = pieces.slice(0, -1).findIndex((piece, at) => {
+    const [word = ''] = plainWords(piece);
+    return (
+      isWord(piece) &&
+      (piece.includes(',') ||
+        (isWord(pieces[at - 1]) && isStreetType(word, at)))
+    );
+  });
+  return end < 0 ? null : pieces.slice(0, end + 1).join('');
 }

@@ -1,18 +1,22 @@
 import {compact} from 'es-toolkit';
+import {distanceMetres, type Point} from '../../../contract/geo';
 import type {Suggestion} from '../../../contract/places';
 import type {HouseNumber} from './houseNumbers';
-import type {StreetRow, SuburbRow} from './queries';
+import type {HouseRow, StreetRow, SuburbRow} from './queries';
+
+type StreetOrHouse = StreetRow & Partial<HouseRow>;
 
 export function addressLine(name: string, area: string): string {
   return compact([name, area]).join(', ');
 }
 
-function position({lat, lng, distance_m}: SuburbRow) {
-  return {lat, lng, distance_m: distance_m && Math.round(distance_m)};
+function position({lat, lng}: Point, origin: Point | null) {
+  const distance_m = origin && Math.round(distanceMetres(origin, {lat, lng}));
+  return {lat, lng, distance_m};
 }
 
 /** Keeps a typed unit or number that the data lacks, but not the 8 of "8 Mile Rd". */
-function numberOn(row: StreetRow, typed: HouseNumber | null) {
+function numberOn(row: StreetOrHouse, typed: HouseNumber | null) {
   if (!typed || (!row.house && row.name.split(' ').includes(typed.house))) {
     return '';
   }
@@ -20,8 +24,9 @@ function numberOn(row: StreetRow, typed: HouseNumber | null) {
 }
 
 export function streetView(
-  row: StreetRow,
+  row: StreetOrHouse,
   typed: HouseNumber | null,
+  origin: Point | null,
 ): Suggestion {
   const numbered = compact([numberOn(row, typed), row.name]).join(' ');
   return {
@@ -29,16 +34,16 @@ export function streetView(
     name: row.house ? numbered : row.name,
     area: compact([row.suburb, row.region, row.postcode]).join(' '),
     address: addressLine(numbered, row.suburb),
-    ...position(row),
+    ...position(row, origin),
   };
 }
 
-export function suburbView(row: SuburbRow): Suggestion {
+export function suburbView(row: SuburbRow, origin: Point | null): Suggestion {
   return {
     kind: 'suburb',
     name: row.name,
     area: row.region,
     address: row.name,
-    ...position(row),
+    ...position(row, origin),
   };
 }

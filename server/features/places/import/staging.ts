@@ -3,7 +3,7 @@ import type pg from 'pg';
 import {from as copyFrom} from 'pg-copy-streams';
 import {readHouseNumber} from '../houseNumbers';
 import type {Entry} from './entries';
-import {displayName, identityOf, searchWordsOf} from './names';
+import {displayName, identityOf, searchWordsOf} from '../names';
 
 const CHUNK_CHARACTERS = 32_768;
 /** Entries hold no control characters, so one can part their values. */
@@ -45,10 +45,13 @@ function describePlace({place}: {place: string}) {
     postcode,
     street_key: keyOf(street, [suburb, region, postcode]),
     street: displayName(street),
-    street_words: searchWordsOf([street], [suburb, region, postcode]),
+    street_words: searchWordsOf([street], suburb, [region, postcode]),
     suburb_key: keyOf(suburb, [region]),
     suburb: displayName(suburb),
-    suburb_words: searchWordsOf([suburb, postcode], [region, regionName]),
+    suburb_words: searchWordsOf([suburb, postcode], suburb, [
+      region,
+      regionName,
+    ]),
   };
 }
 

@@ -1,6 +1,6 @@
 import {capitalize, uniq} from 'es-toolkit';
-import {plainWords} from '../../../../contract/searchWords';
-import {NAME_MARK} from '../words';
+import {plainWords} from '../../../contract/searchWords';
+import {NAME_MARK} from './words';
 import {isStreetType, spellingsOf} from './abbreviations';
 
 function capitaliseWord(word: string) {
@@ -36,11 +36,16 @@ function openingWords(name: string) {
 }
 
 /** What a place is found by: a search begins with a name, and the rest narrows it. */
-export function searchWordsOf(names: string[], area: string[]): string {
+export function searchWordsOf(
+  names: string[],
+  suburb: string,
+  area: string[],
+): string {
   return uniq([
     ...names.flatMap(openingWords).map(word => NAME_MARK + word),
-    ...[...names, ...area].flatMap(text =>
+    ...[...names, suburb].flatMap(text =>
       plainWords(text).flatMap(spellingsOf),
     ),
+    ...area.flatMap(plainWords),
   ]).join(' ');
 }
