@@ -1,5 +1,5 @@
 import {xor} from 'es-toolkit';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {RADIUS_KM} from '../../../contract/limits';
 import {categorySchema, type Category} from '../../../contract/posts';
 import {useIsPro} from '../../auth/me';
@@ -31,6 +31,8 @@ export function RadiusChoices({value, onChange}: Props<number>) {
 export function CategoryChoices({value, onChange}: Props<Category[]>) {
   const isPro = useIsPro();
   const role = isPro ? 'checkbox' : 'radio';
+  // At larger type, each chip takes the width that its name needs.
+  const width = useWindowDimensions().fontScale <= 1 && styles.third;
   return (
     <>
       <Choice
@@ -38,7 +40,7 @@ export function CategoryChoices({value, onChange}: Props<Category[]>) {
         icon={value.length ? 'grid-outline' : 'grid'}
         role={role}
         selected={value.length === 0}
-        style={styles.third}
+        style={width}
         onPress={() => onChange([])}
       />
       {categorySchema.options.map(category => (
@@ -47,7 +49,7 @@ export function CategoryChoices({value, onChange}: Props<Category[]>) {
           {...CATEGORIES[category]}
           role={role}
           selected={value.includes(category)}
-          style={styles.third}
+          style={width}
           onPress={() => onChange(isPro ? xor(value, [category]) : [category])}
         />
       ))}
@@ -55,4 +57,4 @@ export function CategoryChoices({value, onChange}: Props<Category[]>) {
   );
 }
 
-const styles = StyleSheet.create({third: {minWidth: '32%'}});
+const styles = StyleSheet.create({third: {flexBasis: '30%'}});

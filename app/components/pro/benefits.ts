@@ -5,12 +5,12 @@ export const BENEFITS = {
   alerts: {
     icon: 'flash-outline',
     label: 'Instant alerts',
-    hint: 'New finds near you, the second they’re up',
+    hint: 'Nearby finds, the second they’re up',
   },
   filters: {
     icon: 'options-outline',
     label: 'Finer filters',
-    hint: '1 or 2 km, several categories, condition and recency',
+    hint: 'Within 1 km, by condition, and more',
   },
   saved: {
     icon: 'heart-outline',

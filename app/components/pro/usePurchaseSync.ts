@@ -37,6 +37,8 @@ export function usePurchaseSync(): void {
       }
       return null;
     },
+    // With data in hand, a refetch starts afresh instead of joining a run under way.
+    initialData: null,
     refetchInterval: ({state}) => (state.error ? TRY_AGAIN_MS : false),
   });
 

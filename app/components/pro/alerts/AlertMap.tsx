@@ -1,10 +1,18 @@
+import {useEffect, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import type {AlertRule} from '../../../../contract/pro';
+import type {MapHandle} from '../../../services/ports/maps';
 import {useServices} from '../../../services/useServices';
-import {makeStyles, RADIUS, SHADOW, useAppearance} from '../../../styles';
+import {
+  makeStyles,
+  RADIUS,
+  SHADOW,
+  useAppearance,
+  useColors,
+} from '../../../styles';
 import {Icon} from '../../../ui';
 import {regionAround} from '../../map/regions';
-import {RadiusCircle} from '../../map/Whereabouts';
 
 const MARGIN = 1.12;
 
@@ -12,16 +20,34 @@ export function AlertMap({rule}: {rule: AlertRule}) {
   const styles = useStyles();
   const {maps} = useServices();
   const {lat, lng, radius_km, centre} = rule;
+  const radiusM = radius_km * 1000;
+  const colors = useColors();
+  const animated = !useReducedMotion();
+  const map = useRef<MapHandle>(null);
+  const region = useMemo(
+    () => regionAround({lat, lng}, radiusM * MARGIN),
+    [lat, lng, radiusM],
+  );
+  useEffect(() => {
+    map.current?.moveTo(region, {animated});
+  }, [region, animated]);
+
   return (
     <View style={styles.frame}>
       <maps.View
-        key={[lat, lng, radius_km].join()}
-        initialRegion={regionAround(rule, radius_km * 1000 * MARGIN)}
+        ref={map}
+        initialRegion={region}
         interactive={false}
         appearance={useAppearance()}
         accessibilityLabel="Map of your alert area"
         style={StyleSheet.absoluteFill}>
-        <RadiusCircle lat={lat} lng={lng} radius_km={radius_km} />
+        <maps.Circle
+          lat={lat}
+          lng={lng}
+          radiusM={radiusM}
+          fillColor={colors.areaFill}
+          strokeColor={colors.blue}
+        />
       </maps.View>
       <View style={styles.centre}>
         <Icon

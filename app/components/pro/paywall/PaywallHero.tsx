@@ -63,6 +63,8 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: SHADOW.floating,
   },
