@@ -4,12 +4,9 @@ import {importPlaces} from './features/places/import/importPlaces';
 import {describeImport} from './features/places/import/report';
 import {databaseSettingsSchema, readSettings, StartupError} from './settings';
 
-function causeOf({code, syscall, message}: NodeJS.ErrnoException) {
+function causeOf({code, message}: NodeJS.ErrnoException) {
   if (code === 'ERR_ENCODING_INVALID_ENCODED_DATA') {
     return 'It isn’t UTF-8 text. Unzip it if it is an archive, or save it as “CSV UTF-8”.';
-  }
-  if (code === 'ECONNREFUSED' || syscall === 'connect') {
-    return `PostgreSQL doesn’t answer at DATABASE_URL (${code}).`;
   }
   if (code === 'EISDIR') {
     return 'It is a folder. Import its files one at a time.';

@@ -30,8 +30,9 @@ function Guidance({point}: {point: Point | null}) {
 
 /** A map that moves beneath a fixed pin. */
 export function PickerMap({pin, tone}: {pin: PickerPin; tone: PinTone}) {
-  const {maps} = useServices();
-  const {refresh} = useOrigin();
+  const {maps, links} = useServices();
+  const {status, refresh} = useOrigin();
+  const denied = status === 'denied';
   const shown = useRef(pin.initialRegion);
   const locating = useMutation({
     mutationFn: refresh,
@@ -61,13 +62,13 @@ export function PickerMap({pin, tone}: {pin: PickerPin; tone: PinTone}) {
       {pin.point && <CentrePin tone={tone} width={40} />}
       <Guidance point={pin.point} />
       <Button
-        label="Use my location"
+        label={denied ? 'Turn on location' : 'Use my location'}
         icon="locate"
         kind="floating"
         small
         busy={locating.isPending}
         style={styles.locate}
-        onPress={() => locating.mutate()}
+        onPress={() => (denied ? links.openSettings() : locating.mutate())}
       />
     </View>
   );

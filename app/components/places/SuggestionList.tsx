@@ -72,7 +72,7 @@ export function SuggestionList({text, near, lastRow, onPick}: Props) {
       ))}
       {lastRow}
       <Text variant="detail" color="muted" centred style={styles.note}>
-        Addresses: OpenAddresses. Suburbs: GeoNames, CC BY 4.0.
+        From GeoNames (CC BY 4.0) and OpenAddresses
       </Text>
     </ScrollView>
   );
