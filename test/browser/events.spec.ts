@@ -1,7 +1,7 @@
 import {postEvent} from '../support/eventFixtures';
 import {freshSpot, offset} from '../support/fixtures';
-import {button, openTab, shown} from './feedLocators';
 import {expect, test} from './support/fixtures';
+import {button, shown, tap} from './support/reading';
 
 /** From the top of the screen down: the list recycles its rows in any order. */
 function expectCards(phone, ...texts) {
@@ -26,7 +26,7 @@ test('Acceptance check 7: Event to calendar', async ({
   const host = await neighbourhood.signUp('Isla');
   const user = await neighbourhood.signUp('Maya');
   const phone = await openPhone({user, at, permissions: {calendar: 'denied'}});
-  await openTab(phone, 'Events');
+  await phone.getByRole('tab', {name: 'Events'}).click();
   await expect(shown(phone, 'No events nearby yet')).toBeVisible();
 
   const event = await postEvent(host, {
@@ -38,22 +38,22 @@ test('Acceptance check 7: Event to calendar', async ({
     anonymous: true,
     allow_messages: false,
   });
-  await button(phone, /Lemons and herbs.*14 Pemble St.*700 m/).click();
+  await tap(phone, /Lemons and herbs.*14 Pemble St.*700 m/);
   await expect(shown(phone, 'Hosted by Anonymous')).toBeVisible();
   await expect(button(phone, 'Message')).toHaveCount(0);
 
   await test.step('a refusal leads to Settings', async () => {
-    await button(phone, 'Add to calendar').click();
-    await button(phone, 'Open Settings').click();
+    await tap(phone, 'Add to calendar');
+    await tap(phone, 'Open Settings');
     await expect.poll(phone.openedUrls).toEqual(['app-settings:']);
   });
 
   await test.step('one tap adds it, and a second adds nothing', async () => {
     await phone.setPermission('calendar', 'unasked');
-    await button(phone, 'Add to calendar').click();
+    await tap(phone, 'Add to calendar');
     await phone.choose('Allow');
-    await button(phone, 'Added').click();
-    await expect(shown(phone, 'already in your calendar')).toBeVisible();
+    await tap(phone, 'Added');
+    await expect(shown(phone, /already in your calendar/)).toBeVisible();
     expect(await phone.calendarEntries()).toMatchObject([
       {
         title: 'Lemons and herbs',
@@ -67,7 +67,7 @@ test('Acceptance check 7: Event to calendar', async ({
   await test.step('a changed event is announced, and can be added again', async () => {
     await host.patch(`/events/${event.id}`, {address: '6 Fernlock Ave'});
     await phone.tapNotification('New place: Lemons and herbs');
-    await button(phone, 'Add to calendar').click();
+    await tap(phone, 'Add to calendar');
     await expect
       .poll(phone.calendarEntries)
       .toMatchObject([{}, {location: '6 Fernlock Ave'}]);
@@ -84,13 +84,13 @@ test('Acceptance check 8: Event validation', async ({
   const user = await neighbourhood.signUp('Maya');
   const ownEvents = async () => (await user.get('/me/events')).events;
   const phone = await openPhone({user, at: town});
-  await openTab(phone, 'Events');
-  await button(phone, 'Create event').click();
+  await phone.getByRole('tab', {name: 'Events'}).click();
+  await tap(phone, 'Create event');
   await phone.getByRole('radio', {name: 'Garage sale'}).click();
   await phone.getByRole('textbox', {name: 'Title'}).fill('Spare plums');
 
   await phone.getByLabel('End time').fill('07:00');
-  await button(phone, 'Post event').click();
+  await tap(phone, 'Post event');
   await expect(phone.getByRole('alert')).toHaveText(
     /end time must be after the start time/,
   );
@@ -99,22 +99,22 @@ test('Acceptance check 8: Event validation', async ({
   await phone.getByLabel('End time').fill('11:30');
   await phone.getByRole('radio', {name: 'Free food'}).click();
   await phone.getByRole('radio', {name: 'Garden produce'}).click();
-  await button(phone, 'Post event').click();
+  await tap(phone, 'Post event');
   await expect(phone.getByRole('alert')).toHaveText(/Confirm that it’s only/);
   expect(await ownEvents()).toEqual([]);
 
   await phone.getByRole('checkbox').click();
-  await button(phone, 'Post event').click();
+  await tap(phone, 'Post event');
   await expect(shown(phone, '8:00 am – 11:30 am')).toBeVisible();
 
-  await button(phone, 'Edit').click();
+  await tap(phone, 'Edit');
   await phone.getByLabel('Start time').fill('09:15');
-  await button(phone, 'Save changes').click();
+  await tap(phone, 'Save changes');
   await expect(shown(phone, '9:15 am – 11:30 am')).toBeVisible();
 
-  await button(phone, 'Cancel event').click();
-  await button(phone, 'Yes, cancel it').click();
-  await button(phone, 'Back').click();
+  await tap(phone, 'Cancel event');
+  await tap(phone, 'Yes, cancel it');
+  await tap(phone, 'Back');
   await expect(button(phone, /Spare plums/)).toHaveCount(0);
   expect(await ownEvents()).toMatchObject([
     {status: 'cancelled', food_kind: 'garden'},
@@ -145,11 +145,11 @@ test('The list and the map follow the filter and the clock', async ({
     await phone.syncClock();
   }
 
-  await openTab(phone, 'Events');
+  await phone.getByRole('tab', {name: 'Events'}).click();
   await phone.getByRole('radio', {name: 'Moving'}).click();
   await expectCards(phone, 'All must go');
   await phone.getByRole('radio', {name: 'Map view'}).click();
-  await button(phone, 'All must go').click();
+  await tap(phone, 'All must go');
   await expectCards(phone, 'All must go');
   await expect(button(phone, 'Big sale')).toHaveCount(0);
 
@@ -163,6 +163,10 @@ test('The list and the map follow the filter and the clock', async ({
   await expectCards(phone, 'All must go', 'EndedBig sale');
   await passHours(24);
   await expectCards(phone, 'All must go');
+
+  await postEvent(host, {...offset(at, 8000), title: 'Across town'});
+  await tap(phone, /Within 5 km/, /10 km/);
+  await expectCards(phone, 'Across town', 'All must go');
 });
 
 test('A Sydney sale as daylight saving starts keeps its time on a phone in Perth', async ({
@@ -179,18 +183,18 @@ test('A Sydney sale as daylight saving starts keeps its time on a phone in Perth
     const launch = {target: {type: 'event', id}};
 
     const sydney = await openPhone({user: host, at, launch});
-    await button(sydney, 'Edit').click();
+    await tap(sydney, 'Edit');
     await sydney.getByLabel('Start time').fill('08:00');
     await sydney.getByLabel('End time').fill('13:00');
     await sydney.getByLabel('Start date').fill('2027-10-03');
-    await button(sydney, 'Save changes').click();
+    await tap(sydney, 'Save changes');
     await expect(shown(sydney, 'Sunday 3 October')).toBeVisible();
 
     const timeZone = 'Australia/Perth';
     const perth = await openPhone({user: await signUp('Maya'), at, timeZone});
-    await openTab(perth, 'Events');
+    await perth.getByRole('tab', {name: 'Events'}).click();
     await expect(shown(perth, '8:00 am – 1:00 pm · Sydney time')).toBeVisible();
-    await button(perth, /^Add to calendar/).click();
+    await tap(perth, /^Add to calendar/);
     await expect.poll(perth.calendarEntries).toMatchObject([
       {
         startsAt: '2027-10-02T21:00:00.000Z',

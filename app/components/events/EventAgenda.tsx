@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 import {useNow} from '../../services/useNow';
 import {EmptyState, PagedList} from '../../ui';
+import {DistanceChip} from '../feeds/DistanceChip';
 import {SectionHeading} from '../feeds/SectionHeading';
-import {WidenButton} from '../feeds/WidenButton';
 import {toAgenda} from './agenda';
 import {EventCard} from './EventCard';
 import {useNearbyEvents, type EventFilter} from './queries';
@@ -28,10 +28,11 @@ export function EventAgenda(filter: EventFilter) {
           <EventCard event={item} origin={filter.area.measureFrom} />
         )
       }
+      {...(!query.hasNextPage && {ListFooterComponent: DistanceChip})}
       empty={
         <>
           <EmptyState {...noEvents} />
-          <WidenButton />
+          <DistanceChip />
         </>
       }
     />

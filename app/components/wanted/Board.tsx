@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import type {Circle} from '../../../contract/geo';
 import {SPACE} from '../../styles';
 import {Button, EmptyState, PagedList} from '../../ui';
+import {DistanceChip} from '../feeds/DistanceChip';
 import {SectionHeading} from '../feeds/SectionHeading';
-import {WidenButton} from '../feeds/WidenButton';
 import {countLoaded} from './countLoaded';
 import {OwnRequestCard} from './OwnRequestCard';
 import {useNeighboursRequests, useOwnRequests} from './queries';
@@ -53,7 +53,7 @@ function NoRequests() {
           onPress: () => navigation.navigate('PostRequest'),
         }}
       />
-      <WidenButton />
+      <DistanceChip />
     </>
   );
 }
@@ -78,6 +78,7 @@ export function Board({circle}: {circle: Circle}) {
           />
         </View>
       }
+      {...(!query.hasNextPage && {ListFooterComponent: DistanceChip})}
       empty={<NoRequests />}
     />
   );
