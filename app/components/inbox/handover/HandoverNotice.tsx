@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import type {NoticeKind} from '../../../../contract/messages';
-import {nameOf, type Person} from '../../../../contract/posts';
+import {nameOf} from '../../../../contract/posts';
+import type {Thread} from '../../../../contract/threads';
 import {dotted} from '../../../format/words';
 import {makeStyles, RADIUS, SPACE, useColors, type Tone} from '../../../styles';
 import {Icon, Inline, Text, type IconName} from '../../../ui';
@@ -8,7 +9,7 @@ import {Icon, Inline, Text, type IconName} from '../../../ui';
 interface Props {
   kind: NoticeKind;
   mine: boolean;
-  person: Person | null;
+  thread: Thread;
   pickup: string | null;
   outdated: boolean;
 }
@@ -20,8 +21,10 @@ const LOOKS: Record<NoticeKind, {icon: IconName; tone: Tone}> = {
   taken: {icon: 'checkmark-done', tone: 'green'},
 };
 
-function wordsOf({kind, mine, person, pickup}: Props): [string, string] {
-  const name = nameOf(person);
+function wordsOf({kind, mine, thread, pickup}: Props): [string, string] {
+  const name = nameOf(thread.person);
+  // Nobody chose to release a reservation that ended with its post.
+  const lapsed = !thread.post || thread.post.state === 'expired';
   switch (kind) {
     case 'reserved':
       return mine
@@ -35,7 +38,9 @@ function wordsOf({kind, mine, person, pickup}: Props): [string, string] {
           ];
     case 'released':
       return [
-        `${mine ? 'You' : name} released the reservation`,
+        lapsed
+          ? 'The reservation has ended'
+          : `${mine ? 'You' : name} released the reservation`,
         'This pickup is off',
       ];
     case 'free_again':

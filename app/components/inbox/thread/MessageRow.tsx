@@ -26,7 +26,7 @@ function Content({row: {message, outdated}, thread, moments}: Props) {
         <HandoverNotice
           kind={kind}
           mine={mine}
-          person={thread.person}
+          thread={thread}
           pickup={pickup_at && moments.full(pickup_at)}
           outdated={outdated}
         />

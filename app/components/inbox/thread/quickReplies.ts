@@ -22,7 +22,8 @@ function repliesFor(thread: Thread): string[] {
     return ['It’s reserved for now', 'You’re next in line'];
   }
   if (giving && state === 'open') {
-    return ['Yes, it’s available', 'When can you collect?'];
+    const answer = thread.last_message.mine ? [] : ['Yes, it’s available'];
+    return [...answer, 'When can you collect?'];
   }
   return thread.last_message.mine ? [] : ['Thanks'];
 }
