@@ -15,19 +15,13 @@ import {useFilters, useSetFilters} from './useFilters';
 
 export type SheetTopic = 'Filters' | 'Category' | 'Distance';
 
-function resultsLabel(count: number | undefined) {
-  if (count === undefined) {
-    return 'Show items';
-  }
-  return count ? `Show ${countOf(count, 'item')}` : 'Nothing matches yet';
-}
-
 function ShowResults({onPress}: {onPress(): void}) {
   const count = useResultCount(useFilters());
+  const results = count === undefined ? 'items' : countOf(count, 'item');
   return (
     <>
       <OfflineNotice consequence="Results will update when you’re back." />
-      <Button label={resultsLabel(count)} onPress={onPress} />
+      <Button label={`Show ${results}`} onPress={onPress} />
     </>
   );
 }

@@ -17,6 +17,7 @@ import {
   Screen,
   showToast,
 } from '../../../ui';
+import {StatusBarHaze} from '../../posts/StatusBarHaze';
 import {LegalLinks} from '../../profile/LegalLinks';
 import {CheckoutNotice} from './CheckoutNotice';
 import {PaywallHero} from './PaywallHero';
@@ -93,6 +94,7 @@ export function PaywallScreen({navigation}: ScreenProps<'Paywall'>) {
           )}
         </View>
       </ScrollView>
+      <StatusBarHaze />
       <Inline spread style={[styles.corners, {top}]}>
         <IconButton
           icon="close"
