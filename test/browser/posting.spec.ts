@@ -3,12 +3,11 @@ import {expect, test} from './support/fixtures';
 import {
   addPhotos,
   answer,
-  button,
   describeItem,
   launchOn,
-  shown,
   startPosting,
 } from './support/itemScreens';
+import {button, shown} from './support/reading';
 
 const itemsOf = async user => (await user.get('/me/items')).items;
 
@@ -42,7 +41,7 @@ test('Acceptance check 3: Anonymous posting', async ({
   await phone.getByRole('switch', {name: 'Post anonymously'}).click();
   await phone.getByRole('switch', {name: 'Allow messages'}).click();
   await expect(
-    shown(phone, 'no private way to arrange a pickup'),
+    shown(phone, /no private way to arrange a pickup/),
   ).toBeVisible();
   await phone.expectAccessible();
   await button(phone, 'Post it free').dblclick();
@@ -79,7 +78,7 @@ test('Acceptance check 11: Offline', async ({neighbourhood, openPhone}) => {
   await phone.setAirplaneMode(true);
   await startPosting(phone);
   await expect(
-    shown(phone, 'You’re offline. Your draft is kept'),
+    shown(phone, /You’re offline. Your draft is kept/),
   ).toBeVisible();
   await expect(button(phone, 'Post it free')).toBeDisabled();
 

@@ -15,35 +15,39 @@ const ENDINGS = {
 interface Props {
   item: Item;
   now: Date;
+  /** Otherwise the time left shows only when it is short. */
+  alwaysTimeLeft?: boolean;
   /** More badges for the same row. */
   children?: ReactNode;
 }
 
-function StateBadges({item, now}: Props) {
+function StateBadges({item, now, alwaysTimeLeft}: Props) {
   const status = statusAt(item, now);
   if (status !== 'active') {
     return <Badge {...ENDINGS[status]} />;
   }
-  const soon = addHours(now, ENDING_SOON_HOURS[item.location_type]);
+  const endsSoon =
+    new Date(item.expires_at) <=
+    addHours(now, ENDING_SOON_HOURS[item.location_type]);
   return (
     <>
       {item.reserved && <Badge label="Reserved" icon="bookmark" tone="amber" />}
-      {new Date(item.expires_at) <= soon && (
+      {(endsSoon || alwaysTimeLeft) && (
         <Badge
           label={`Ends in ${formatTimeLeft(item.expires_at, now)}`}
           icon="time"
-          tone="amber"
+          tone={endsSoon ? 'amber' : 'neutral'}
         />
       )}
     </>
   );
 }
 
-export function ItemBadges({item, now, children}: Props) {
+export function ItemBadges({children, ...props}: Props) {
   return (
     <Inline wrap gap={6}>
-      <Badge {...LOCATION_TYPES[item.location_type]} />
-      <StateBadges item={item} now={now} />
+      <Badge {...LOCATION_TYPES[props.item.location_type]} />
+      <StateBadges {...props} />
       {children}
     </Inline>
   );

@@ -13,12 +13,11 @@ interface Props {
 
 export const ItemCard = memo(({item, variant = 'list'}: Props) => {
   const openItem = useOpenItem();
-  const overMap = variant === 'map';
   return (
     <Card
-      style={[styles.card, overMap && styles.floating]}
+      style={[styles.card, variant === 'map' && styles.floating]}
       onPress={() => openItem(item)}>
-      <ItemSummary item={item} compact={overMap} />
+      <ItemSummary item={item} variant={variant} />
     </Card>
   );
 });

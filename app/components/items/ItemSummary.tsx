@@ -10,12 +10,12 @@ import {CONDITION_LABELS, distanceAndAge} from './labels';
 
 interface Props {
   item: Item;
-  /** One line of title and an arrow, for the card over the map. */
-  compact?: boolean;
+  /** Where the card is: in the list, over the map or in My posts. */
+  variant: 'list' | 'map' | 'own';
 }
 
 /** The face of an item's card. */
-export function ItemSummary({item, compact}: Props) {
+export function ItemSummary({item, variant}: Props) {
   const now = useNow();
   const category = CATEGORIES[item.category];
   return (
@@ -26,10 +26,10 @@ export function ItemSummary({item, compact}: Props) {
         size={100}
       />
       <View style={styles.words}>
-        <Text variant="heading" numberOfLines={compact ? 1 : 2}>
+        <Text variant="heading" numberOfLines={variant === 'map' ? 1 : 2}>
           {item.title}
         </Text>
-        <ItemBadges item={item} now={now} />
+        <ItemBadges item={item} now={now} alwaysTimeLeft={variant === 'own'} />
         <Text variant="detail" color="muted">
           {distanceAndAge(item, now)}
         </Text>
@@ -43,7 +43,9 @@ export function ItemSummary({item, compact}: Props) {
           }
         />
       </View>
-      {compact && <Icon name="chevron-forward" size={18} color="muted" />}
+      {variant === 'map' && (
+        <Icon name="chevron-forward" size={18} color="muted" />
+      )}
     </Inline>
   );
 }

@@ -44,7 +44,7 @@ export function MyItemCard({item}: {item: Item}) {
   const navigation = useNavigation();
   const openItem = useOpenItem();
   const status = statusAt(item, useNow());
-  const summary = <ItemSummary item={item} />;
+  const summary = <ItemSummary item={item} variant="own" />;
   return (
     <Card role="group" aria-label={item.title} style={styles.card}>
       {status === 'removed' ? (

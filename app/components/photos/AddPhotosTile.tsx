@@ -14,6 +14,7 @@ interface Props {
 export function AddPhotosTile({count, busy, onPress}: Props) {
   const styles = useStyles();
   const colors = useColors();
+  const lastInRow = count === 3;
   const tally = `${count} of ${LIMITS.photosPerPost}`;
   return (
     <Touchable
@@ -27,7 +28,7 @@ export function AddPhotosTile({count, busy, onPress}: Props) {
         <Icon name="camera-outline" size={24} color="action" />
       )}
       <Text variant="label" color="action" centred>
-        {count < 3 ? 'Add photos' : 'Add'}
+        {lastInRow ? 'Add' : 'Add photos'}
       </Text>
       <Text variant="detail" color="muted">
         {tally}

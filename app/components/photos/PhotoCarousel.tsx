@@ -27,19 +27,21 @@ export function PhotoCarousel({
 }: Props) {
   const styles = useStyles();
   const carousel = useRef<CarouselRef>(null);
-  const swiped = useRef(false);
+  const swiping = useRef(false);
   const [frame, setFrame] = useState<LayoutRectangle>();
   const [current, setCurrent] = useState(firstIndex);
 
   function renderPhoto({item, index}: {item: Photo; index: number}) {
     const label = `Photo ${index + 1} of ${photos.length}`;
-    const layer = {contentFit: fit, style: StyleSheet.absoluteFill};
-    // The thumbnail is already on the phone, and stands in until the photo arrives.
+    // The square thumbnail is already on the phone, and stands in until the photo arrives.
     const picture = (
       <View style={styles.fill}>
-        <ServerImage {...layer} url={item.thumb_url} />
+        {fit === 'cover' && (
+          <ServerImage url={item.thumb_url} style={StyleSheet.absoluteFill} />
+        )}
         <ServerImage
-          {...layer}
+          contentFit={fit}
+          style={StyleSheet.absoluteFill}
           url={item.url}
           accessible
           accessibilityLabel={label}
@@ -50,8 +52,7 @@ export function PhotoCarousel({
       <Touchable
         aria-label={`Enlarge photo ${index + 1}`}
         style={styles.fill}
-        onPressIn={() => (swiped.current = false)}
-        onPress={() => swiped.current || onPress(index)}>
+        onPress={() => swiping.current || onPress(index)}>
         {picture}
       </Touchable>
     ) : (
@@ -78,8 +79,11 @@ export function PhotoCarousel({
           onConfigurePanGesture={pan =>
             pan.activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP])
           }
-          onScrollStart={() => (swiped.current = true)}
-          onSnapToItem={setCurrent}
+          onScrollStart={() => (swiping.current = true)}
+          onSnapToItem={index => {
+            swiping.current = false;
+            setCurrent(index);
+          }}
         />
       )}
       {photos.length > 1 && (

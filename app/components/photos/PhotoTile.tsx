@@ -68,11 +68,13 @@ export function PhotoTile({
           <ServerImage url={photo.thumb_url} style={StyleSheet.absoluteFill} />
         )}
         {isCover && (
-          <View style={styles.cover}>
-            <Text variant="tag" color="onSolid" maxFontSizeMultiplier={1.3}>
-              Cover
-            </Text>
-          </View>
+          <Text
+            variant="tag"
+            color="onSolid"
+            maxFontSizeMultiplier={1.3}
+            style={styles.cover}>
+            Cover
+          </Text>
         )}
       </Touchable>
       <Touchable
@@ -101,6 +103,7 @@ const useStyles = makeStyles(colors => ({
     bottom: SPACE.xs,
     paddingHorizontal: 6,
     paddingVertical: 2,
+    overflow: 'hidden',
     borderRadius: RADIUS.tag,
     backgroundColor: colors.text,
   },

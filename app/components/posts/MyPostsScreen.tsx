@@ -22,6 +22,7 @@ export function MyPostsScreen({route, navigation}: ScreenProps<'MyPosts'>) {
       header={
         <Header title="My posts">
           <Segmented
+            wide
             label="Kind of post"
             options={KINDS}
             value={kind}

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
+import {useEffect} from 'react';
 import type {
   DefaultValues,
   FieldValues,
@@ -95,6 +96,13 @@ export function usePostForm<
     },
   });
 
+  // A change may have mended what was refused.
+  useEffect(() => {
+    if (error) {
+      return form.subscribe({formState: {values: true}, callback: reset});
+    }
+  }, [error, form, reset]);
+
   return {
     form,
     restored,
@@ -104,10 +112,7 @@ export function usePostForm<
       error && faultsIn(form.getValues(), error).length === 0
         ? explain(error)
         : null,
-    startOver() {
-      reset();
-      startOver();
-    },
+    startOver,
     submit: form.handleSubmit(fields => {
       Keyboard.dismiss();
       mutate(fields, {onSuccess: saved => onSaved(saved)});

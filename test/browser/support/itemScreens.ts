@@ -1,11 +1,5 @@
 import {expect} from '@playwright/test';
-
-export const button = (phone, name) =>
-  phone.getByRole('button', {name, exact: true});
-
-/** Text on the screen in front, not on those beneath it. */
-export const shown = (phone, text) =>
-  phone.getByText(text).filter({visible: true});
+import {button} from './reading';
 
 export const launchOn = item => ({target: {type: 'item', id: item.id}});
 

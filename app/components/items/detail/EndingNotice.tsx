@@ -23,7 +23,7 @@ export function EndingNotice({item, now}: {item: Item; now: Date}) {
       message={
         saidGone
           ? `Neighbours say it’s gone. It left the map ${when}.`
-          : `This post ran its course, and left the map ${when}.`
+          : `This post expired ${when}.`
       }
     />
   );

@@ -20,6 +20,9 @@ import {PlaceCard} from './PlaceCard';
 function useDistanceTo(item: ItemDetail): number | undefined {
   const {point, source} = useOrigin();
   const [onCard] = useState(item.distance_m);
+  if (item.mine) {
+    return undefined;
+  }
   const fromOrigin = point ? distanceMetres(point, item) : undefined;
   return source === 'device' ? fromOrigin : (onCard ?? fromOrigin);
 }
