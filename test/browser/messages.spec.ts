@@ -140,3 +140,29 @@ test('the inbox and its badge follow messages, a moderator and a block', async (
   await expect(shown(phone, 'No messages yet')).toBeVisible();
   await expect(tab).toHaveAccessibleName('Messages');
 });
+
+test('a long thread keeps its end in view as the keyboard takes room, and pages back', async ({
+  neighbourhood,
+  openPhone,
+}) => {
+  const {at, maya, tom, item} = await scene(neighbourhood);
+  const thread = await ask(tom, item);
+  for (let line = 1; line <= 35; line++) {
+    await say(tom, thread, `Line ${line}`);
+  }
+  const launch = {target: {type: 'thread', id: thread.id}};
+  const phone = await openPhone({user: maya, at, launch, size: 'small'});
+  await expect(shown(phone, 'Line 35')).toBeInViewport();
+
+  await phone.setViewportSize({width: 375, height: 407});
+  await expect(shown(phone, 'Line 31')).not.toBeInViewport();
+  await expect(shown(phone, 'Line 35')).toBeInViewport();
+
+  await shown(phone, 'Line 35').hover();
+  await expect
+    .poll(async () => {
+      await phone.mouse.wheel(0, -2000);
+      return shown(phone, 'Line 1').count();
+    })
+    .toBe(1);
+});

@@ -5,7 +5,7 @@ import {
 } from '@shopify/flash-list';
 import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 import {useEffect, useRef} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, type LayoutChangeEvent} from 'react-native';
 import {SPACE} from '../../styles';
 import {Button} from '../../ui';
 
@@ -30,6 +30,15 @@ export function ChatList<Row>({query, rows, ownLastKey, ...list}: Props<Row>) {
       ref.current?.scrollToEnd({animated: false});
     }
   }, [ownLastKey]);
+
+  // The keyboard, or a growing composer, would cover the latest rows.
+  const lastHeight = useRef(0);
+  function keepEndInView({nativeEvent: {layout}}: LayoutChangeEvent) {
+    if (layout.height < lastHeight.current) {
+      ref.current?.scrollToEnd({animated: false});
+    }
+    lastHeight.current = layout.height;
+  }
 
   const loadEarlier = () =>
     query.hasNextPage && query.fetchNextPage({cancelRefetch: false});
@@ -58,6 +67,7 @@ export function ChatList<Row>({query, rows, ownLastKey, ...list}: Props<Row>) {
           />
         ) : null
       }
+      onLayout={keepEndInView}
       onStartReached={loadEarlier}
       {...list}
     />
