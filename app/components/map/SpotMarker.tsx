@@ -5,7 +5,7 @@ import {countOf} from '../../format/words';
 import {useServices} from '../../services/useServices';
 import {makeStyles, RADIUS, SHADOW, TARGET} from '../../styles';
 import {CountBadge, Pin, pinFrame, Text, Thumbnail} from '../../ui';
-import {isOnePlace, type MapPin, type Spot} from './spots';
+import {isStack, type MapPin, type Spot} from './spots';
 
 const PHOTO = {usual: 40, selected: 58};
 
@@ -70,7 +70,7 @@ function ClusterMarker({spot, noun, onPress}: Props) {
 /** Compared by value, so a live change redraws only the marker that it touches. */
 export const SpotMarker = memo((props: Props) => {
   const [pin] = props.spot.pins;
-  return pin && isOnePlace(props.spot) ? (
+  return pin && isStack(props.spot) ? (
     <PhotoMarker {...props} pin={pin} />
   ) : (
     <ClusterMarker {...props} />

@@ -6,6 +6,8 @@ import {asCrowd, type MapPoint} from './spots';
 
 /** As many photo pins as fit across a phone without crowding into clusters. */
 const PINS_WANTED = 8;
+const A_HANDFUL = 3;
+const FAR_BEYOND = 3;
 const CLOSEST_M = 250;
 /** Keeps the outermost pin clear of the screen's edge. */
 const MARGIN = 1.2;
@@ -33,10 +35,17 @@ export function openingRegion(
   let reachM = radiusM;
   let found = 0;
   for (const {count, metres} of byDistance) {
-    if (found < PINS_WANTED) {
+    // Taking in one far post would squash a handful of near ones into a cluster.
+    const isOutlier = found >= A_HANDFUL && metres > reachM * FAR_BEYOND;
+    if (found < PINS_WANTED && !isOutlier) {
       found += count;
       reachM = metres * Math.sqrt(Math.min(1, PINS_WANTED / found));
     }
   }
-  return regionAround(circle, clamp(reachM, CLOSEST_M, radiusM) * MARGIN);
+  const square = regionAround(
+    circle,
+    clamp(reachM, CLOSEST_M, radiusM) * MARGIN,
+  );
+  // Controls and cards cover up to half of the map's height.
+  return {...square, latSpan: square.latSpan * 2};
 }

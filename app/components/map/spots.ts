@@ -6,6 +6,7 @@ import {boundsAt, diagonalM, enclose} from './regions';
 
 /** Zooming in would not part pins that are closer than this. */
 const ONE_PLACE_M = 20;
+const A_FEW = 5;
 
 export interface MapPin extends Point {
   id: string;
@@ -51,6 +52,9 @@ export function toSpot(points: MapPoint[]): Spot | undefined {
   );
 }
 
-export function isOnePlace(spot: Spot): boolean {
-  return diagonalM(spot.bounds) < ONE_PLACE_M;
+/** A stack shows as its first pin and opens as cards. Any other spot is a number to zoom in on. */
+export function isStack({count, pins, bounds}: Spot): boolean {
+  return (
+    (count <= A_FEW && count === pins.length) || diagonalM(bounds) < ONE_PLACE_M
+  );
 }

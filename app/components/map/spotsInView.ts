@@ -10,7 +10,7 @@ const SPACING = 50;
 const WORLD_AT_ZOOM_0 = 512;
 const CLOSEST_ZOOM = 20;
 
-/** Merges the points that would overlap on a map of this width. */
+/** Merges the points that would overlap on a map of this width. The earliest leads each spot. */
 export function spotsInView(
   points: readonly MapPoint[],
   region: MapRegion,
@@ -20,16 +20,16 @@ export function spotsInView(
   // In quarter steps, so that panning regroups nothing.
   const exactZoom = Math.round(Math.log2(scale) * 4) / 4;
   const zoom = clamp(Math.floor(exactZoom), 0, CLOSEST_ZOOM);
-  const index = new Supercluster<{point: MapPoint}>({
+  const index = new Supercluster<{point: MapPoint; turn: number}>({
     minZoom: zoom,
     maxZoom: zoom,
     extent: WORLD_AT_ZOOM_0,
     radius: SPACING / 2 ** (exactZoom - zoom),
   }).load(
-    points.map(point => ({
+    points.map((point, turn) => ({
       type: 'Feature',
       geometry: {type: 'Point', coordinates: [point.lng, point.lat]},
-      properties: {point},
+      properties: {point, turn},
     })),
   );
 
@@ -38,14 +38,13 @@ export function spotsInView(
     .getClusters([west, south, east, north], zoom)
     .slice(0, MOST_MARKERS)
     .map(({properties}) =>
-      toSpot(
-        'cluster_id' in properties
-          ? index
-              .getLeaves(properties.cluster_id, Infinity)
-              .map(leaf => leaf.properties.point)
-          : [properties.point],
-      ),
-    );
+      'cluster_id' in properties
+        ? index
+            .getLeaves(properties.cluster_id, Infinity)
+            .map(leaf => leaf.properties)
+        : [properties],
+    )
+    .map(group => toSpot(sortBy(group, ['turn']).map(({point}) => point)));
   // In a steady order: the iPhone's map removes and re-adds a marker that changes its turn.
   return sortBy(compact(spots), ['id']);
 }

@@ -4,7 +4,7 @@ import type {Circle, Point} from '../../../contract/geo';
 import type {MapHandle} from '../../services/ports/maps';
 import {openingRegion, wholeCircle} from './openingRegion';
 import {boundsInView, centreOf, diagonalM, regionAround} from './regions';
-import {isOnePlace, type MapPoint, type Spot} from './spots';
+import {isStack, type MapPoint, type Spot} from './spots';
 import type {SearchArea} from './useSearchArea';
 
 const A_FEW_STREETS_M = 600;
@@ -57,7 +57,7 @@ export function useCamera({area, circle, points, subject}: Scene) {
     (spot: Spot): 'parted' | 'whole' => {
       const reachM = Math.max(A_FEW_HOUSES_M, diagonalM(spot.bounds) * 0.7);
       const closer = regionAround(centreOf(spot.bounds), reachM);
-      if (!isOnePlace(spot) && closer.lngSpan < region.lngSpan * 0.9) {
+      if (!isStack(spot) && closer.lngSpan < region.lngSpan * 0.9) {
         map.current?.moveTo(closer, GLIDE);
         return 'parted';
       }

@@ -28,6 +28,7 @@ export function useSearchArea() {
     /** What distances are measured from: the phone, or else the middle of the map. */
     measureFrom: here ?? mapCentre ?? centre,
     here,
+    canLocate,
     /** What the map last showed. */
     region,
     setRegion,

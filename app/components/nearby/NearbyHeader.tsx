@@ -4,20 +4,21 @@ import {TEXT_LIMITS} from '../../../contract/limits';
 import {makeStyles, SPACE} from '../../styles';
 import {Inline, MapListSwitch, SearchField, type MapOrList} from '../../ui';
 import {FilterBar} from '../filters/FilterBar';
+import {LocationBanner} from '../places/LocationBanner';
 import {StatusBarHaze} from '../posts/StatusBarHaze';
 
 interface Props {
   view: MapOrList;
+  floating: boolean;
   keywords: string;
   onViewChange(view: MapOrList): void;
   onKeywordsChange(keywords: string): void;
 }
 
-/** Floats over the map, and is a white band over the list. */
-export function NearbyHeader({view, keywords, ...props}: Props) {
+/** Floats over the map, or is a white band above the results. */
+export function NearbyHeader({view, floating, keywords, ...props}: Props) {
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + SPACE.sm;
-  const floating = view === 'map';
   return (
     <View style={[styles.header, !floating && styles.band, {paddingTop}]}>
       {floating && <StatusBarHaze />}
@@ -37,6 +38,7 @@ export function NearbyHeader({view, keywords, ...props}: Props) {
         />
       </Inline>
       <FilterBar floating={floating} />
+      <LocationBanner style={styles.banner} />
     </View>
   );
 }
@@ -51,4 +53,5 @@ const useStyles = makeStyles(colors => ({
   },
   searchRow: {paddingHorizontal: SPACE.lg},
   field: {flex: 1},
+  banner: {marginHorizontal: SPACE.lg, marginBottom: SPACE.sm},
 }));

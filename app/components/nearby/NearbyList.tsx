@@ -12,7 +12,6 @@ import {
   Segmented,
   Text,
 } from '../../ui';
-import {LocationBanner} from '../places/LocationBanner';
 import {NearbyCard} from './NearbyCard';
 import {PostButton} from './PostButton';
 import type {LiveItemList} from './useItemList';
@@ -45,7 +44,6 @@ export function NearbyList({
     <View style={styles.fill}>
       <View style={styles.top}>
         <OfflineNotice consequence="This list may be out of date." />
-        <LocationBanner />
         {total ? (
           <Inline spread wrap>
             <Text role="heading" variant="heading">

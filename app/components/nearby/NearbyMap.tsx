@@ -1,6 +1,7 @@
 import {hashKey} from '@tanstack/react-query';
 import {omit} from 'es-toolkit';
 import {useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
 import type {Point} from '../../../contract/geo';
 import type {Item} from '../../../contract/items';
 import type {ItemSearch} from '../../../contract/nearby';
@@ -8,7 +9,6 @@ import {MapNote} from '../map/MapNote';
 import {MapStatus} from '../map/MapStatus';
 import {PinMap, type PinMapHandle} from '../map/PinMap';
 import type {SearchArea} from '../map/useSearchArea';
-import {LocationBanner} from '../places/LocationBanner';
 import {NewNearbyPill} from './NewNearbyPill';
 import {PostButton} from './PostButton';
 import {SpotItems} from './SpotItems';
@@ -30,7 +30,7 @@ export function NearbyMap({area, search, from, whole, listed}: Props) {
   const nothingFound = useNothingFound(search.q);
   const isAnswered = Boolean(whole.query.data);
 
-  return (
+  const pinMap = (
     <PinMap
       ref={map}
       area={area}
@@ -40,7 +40,6 @@ export function NearbyMap({area, search, from, whole, listed}: Props) {
       noun="free thing"
       notices={
         <>
-          <LocationBanner />
           <MapStatus query={whole.query} />
           <NewNearbyPill
             key={hashKey([search])}
@@ -55,4 +54,8 @@ export function NearbyMap({area, search, from, whole, listed}: Props) {
       )}
     />
   );
+  // With the location banner the header is too tall to float, so the map keeps below it.
+  return area.canLocate ? pinMap : <View style={styles.fill}>{pinMap}</View>;
 }
+
+const styles = StyleSheet.create({fill: {flex: 1}});

@@ -35,6 +35,7 @@ function Results({area, centre}: {area: SearchArea; centre: Point}) {
     <SearchProvider value={search}>
       <NearbyHeader
         view={view}
+        floating={view === 'map' && area.canLocate}
         keywords={keywords}
         onViewChange={setView}
         onKeywordsChange={setKeywords}

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Point} from '../../../contract/geo';
 import type {Item} from '../../../contract/items';
@@ -42,11 +41,9 @@ interface Props {
 }
 
 export function SpotItems({spot, search, from, known}: Props) {
-  // The first card is the item that the marker shows, however the map moves afterwards.
-  const [firstPin] = useState<Point>(spot);
   const {query, items} = useItemList(
     {...search, bounds: spot.bounds},
-    {sort: 'nearest', from: firstPin},
+    {sort: 'newest', from},
   );
   const posts: (Item | MapPin)[] = query.data
     ? items

@@ -45,8 +45,8 @@ function applyMove(markers: Markers, grid: MapGrid, frame: ItemFrame): Markers {
   // An item that was removed before this frame left has no face, but its next frame takes it away.
   if ('title' in item && (wasAt >= 0 || !holder)) {
     const withPin = [...pins];
-    // A pin keeps its turn, or its neighbours on the screen could be grouped anew.
-    withPin.splice(wasAt >= 0 ? wasAt : pins.length, 0, toPin(item, to));
+    // Pins come newest first, and a changed one keeps its turn.
+    withPin.splice(Math.max(0, wasAt), 0, toPin(item, to));
     return {pins: withPin, clusters};
   }
   return {

@@ -1,4 +1,4 @@
-import {sortBy, sumBy} from 'es-toolkit';
+import {orderBy, sumBy} from 'es-toolkit';
 import type {Bounds} from '../../../contract/bounds';
 import {MapGrid} from '../../../contract/mapGrid';
 import {
@@ -53,7 +53,8 @@ export async function mapItems(
   const {area, byTile, revision} = await runSearch(call, search);
   const level = levelFor(area);
   const {pins: singles, clusters} = toMarkers(byTile, level);
-  const found = await withItems(call, sortBy(singles, ['id']));
+  const newestFirst = orderBy(singles, ['createdAt', 'id'], ['desc', 'asc']);
+  const found = await withItems(call, newestFirst);
   const pins = found.map(({item, listing}) =>
     toPin(item, placementOf(listing)),
   );
