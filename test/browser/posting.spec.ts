@@ -69,6 +69,18 @@ test('Acceptance check 3: Anonymous posting', async ({
   await expect(
     phone.getByRole('switch', {name: 'Post anonymously'}),
   ).toBeChecked();
+
+  await phone.getByLabel('Title').fill('Floor lamp');
+  await phone.restart();
+  await startPosting(phone);
+  await button(phone, 'Start over').click();
+  await answer(phone, 'Discard draft');
+  await expect(phone.getByLabel('Title')).toHaveValue('');
+  await expect(phone.getByRole('radio', {checked: true})).toHaveCount(0);
+  await expect(button(phone, /^Change location/)).toBeVisible();
+  expect(Object.keys((await phone.stored()).storage).join()).not.toContain(
+    'draft',
+  );
 });
 
 test('Acceptance check 11: Offline', async ({neighbourhood, openPhone}) => {

@@ -3,10 +3,11 @@ import {countBy, range} from 'es-toolkit';
 import {expect, it} from 'vitest';
 import {distanceMetres} from '../../contract/geo';
 import {snapToGrid} from '../../contract/privacyGrid';
+import {addressCsv, loadPlaces} from '../support/addresses';
 import {freshSpot, itemFields, offset} from '../support/fixtures';
 import {serverPerFile} from '../support/serverPerFile';
 
-const {signUp, passHours} = await serverPerFile();
+const {server, signUp, passHours} = await serverPerFile();
 const tom = await signUp('Tom');
 const spot = freshSpot();
 
@@ -62,6 +63,26 @@ it('shows a home to its owner alone, and measures from the public point', async 
   expect(JSON.stringify(seen)).not.toMatch(
     new RegExp(`Quillet|Maya|${maya.id}`),
   );
+});
+
+it('looks up a kerb item’s street, but only a home’s suburb', async () => {
+  const maya = await signUp('Maya');
+  const house = freshSpot();
+  await loadPlaces(
+    server,
+    addressCsv([
+      {...house, number: '27', street: 'Ashvane St', suburb: 'Wrenmoor'},
+    ]),
+  );
+
+  const kerb = await maya.postItem(house);
+  const home = await maya.postItem({
+    ...house,
+    location_type: 'home',
+    address: '27 Ashvane St, Elsewhere',
+  });
+  expect(kerb.approx_address).toBe('27 Ashvane St, Wrenmoor');
+  expect(home.approx_address).toBe('Wrenmoor');
 });
 
 it.each([
