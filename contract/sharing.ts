@@ -3,7 +3,7 @@ import type {PostRef} from './posts';
 export type SharedPost = PostRef<'item' | 'event'>;
 
 export const SHARE_PATH = '/share';
-export const APP_LINK_PREFIX = 'kerbfind://';
+const APP_LINK_PREFIX = 'kerbfind://';
 
 /** The public page. On a phone that has the app, its address opens the app. */
 export function sharePath({type, id}: SharedPost): string {

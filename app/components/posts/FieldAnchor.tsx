@@ -2,9 +2,11 @@ import {useImperativeHandle, useRef, type ReactNode, type Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {createProvidedValue} from '../../services/providedValue';
 
-export const [FormScrollProvider, useFormScroll] = createProvidedValue<
+const [FormScrollProvider, useFormScroll] = createProvidedValue<
   (top: number) => void
 >('the form’s scrolling');
+
+export {FormScrollProvider};
 
 interface Props {
   /** A controller's `field.ref`. */
