@@ -1,5 +1,5 @@
 import {defineConfig} from '@playwright/test';
-import {findChromium} from './dev/chromium';
+import {chromiumOptions} from './dev/chromium';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -10,5 +10,5 @@ export default defineConfig({
   reporter: 'list',
   timeout: 120_000,
   expect: {timeout: 15_000},
-  use: {launchOptions: {executablePath: findChromium()}},
+  use: {launchOptions: chromiumOptions()},
 });

@@ -1,3 +1,4 @@
+import type {LaunchOptions} from '@playwright/test';
 import which from 'which';
 import {StartupError} from '../server/settings';
 
@@ -10,8 +11,22 @@ const USUAL_PLACES = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
+const UNWANTED_FEATURES = [
+  // Each window would spend a second on an address bar that nobody sees.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's, so it repeats what keeps pages steady and offline.
+  'PaintHolding',
+  'DestroyProfileOnBrowserClose',
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 /** The browser that `CHROMIUM_PATH` names, or else the first that is installed. */
-export function findChromium(): string {
+function findChromium(): string {
   const {CHROMIUM_PATH} = process.env;
   for (const place of CHROMIUM_PATH ? [CHROMIUM_PATH] : USUAL_PLACES) {
     const found = which.sync(place, {nothrow: true});
@@ -22,4 +37,11 @@ export function findChromium(): string {
   throw new StartupError(
     'Neither Chromium nor Chrome was found. Install one, or name it with: export CHROMIUM_PATH=/path/to/chrome',
   );
+}
+
+export function chromiumOptions(): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: [`--disable-features=${UNWANTED_FEATURES}`],
+  };
 }

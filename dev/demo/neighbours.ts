@@ -24,7 +24,7 @@ const CAST = {
   },
   Priya: {
     provider: 'apple',
-    home: [260, -310],
+    home: [560, -210],
     about: 'Has Pro, with alerts and saved filters',
   },
   Leo: {

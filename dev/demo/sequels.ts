@@ -43,6 +43,9 @@ export const SEQUELS: Record<string, Sequel> = {
       seesIt('Isla', 74),
     ],
   },
+  'Over-ear headphones': {
+    beats: [comments('Leo', 140, 'Are they wireless?')],
+  },
   'Three-family garage sale': {
     beats: [
       commentsOnEvent('Priya', 600, 'Will there be any desks?'),
@@ -109,9 +112,9 @@ export const SEQUELS: Record<string, Sequel> = {
   'Enamel teapot': {
     threads: [
       [
-        writes('Priya', 200, 'What a beauty. Could I pick it up tomorrow?'),
-        writes('Grace', 150, 'Of course, dear. I’ll put it aside.'),
-        reserves('Grace', 149, 26),
+        writes('Priya', 35, 'What a beauty. Could I pick it up tomorrow?'),
+        writes('Grace', 28, 'Of course, dear. I’ll put it aside.'),
+        reserves('Grace', 27, 26),
       ],
     ],
   },

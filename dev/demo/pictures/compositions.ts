@@ -18,9 +18,9 @@ const GROUPS: Slot[][] = [
   ],
 ];
 const ROOM: Slot[] = [
-  [0.58, 0.53, 0.56],
-  [0.19, 0.68, 0.26],
-  [0.46, 0.34, 0.17],
+  [0.54, 0.53, 0.5],
+  [0.19, 0.66, 0.24],
+  [0.43, 0.38, 0.15],
 ];
 
 function arrange(emoji: string[], slots: Slot[]): Picture['figures'] {
@@ -50,7 +50,7 @@ export function photosOf(
   const alone = things.map(thing => group(thing, ground));
   return indoors
     ? [
-        {ground, floor: 0.72, figures: arrange(things, ROOM)},
+        {ground, floor: 0.7, figures: arrange(things, ROOM)},
         ...alone.slice(0, 1),
       ]
     : [group(emoji, ground), ...alone.slice(1)];

@@ -66,7 +66,7 @@
   box-shadow:
     inset 0 0 0 1.5px #58585c,
     0 24px 60px -16px #3c281466;
-  scale: var(--scale);
+  transform: scale(var(--scale));
   transform-origin: 0 0;
 
   iframe {

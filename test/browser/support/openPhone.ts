@@ -34,18 +34,18 @@ export async function openPhoneOn(browser, serverUrl, options = {}) {
     ...(user && {sessionToken: user.token, pushToken: user.pushToken}),
     ...rest,
   };
-  const saved = {name: 'phone:first', value: JSON.stringify({state})};
   const context = await browser.newContext({
     viewport: SIZES[size],
     deviceScaleFactor: scale,
     colorScheme,
     locale: 'en-AU',
     timezoneId: timeZone,
-    storageState: {
-      cookies: [],
-      origins: [{origin: serverUrl, localStorage: [saved]}],
-    },
   });
+  await context.addInitScript(saved => {
+    if (window.location.pathname.endsWith('/phone.html')) {
+      window.localStorage['phone:first'] ??= saved;
+    }
+  }, JSON.stringify({state}));
   context.setDefaultTimeout(20_000);
   const complaints = collectComplaints(context);
   const page = await context.newPage();
