@@ -40,8 +40,12 @@ export function PickerMap({pin, tone}: {pin: PickerPin; tone: PinTone}) {
   });
 
   function centreOn(point: Point) {
-    Keyboard.dismiss();
-    pin.map.current?.moveTo({...shown.current, ...point}, {animated: true});
+    // A tap that puts the keyboard away mustn't also move the pin.
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    } else {
+      pin.map.current?.moveTo({...shown.current, ...point}, {animated: true});
+    }
   }
 
   return (

@@ -25,27 +25,34 @@ function oneTypoFrom(word: string, unfinished: boolean) {
   return new RegExp(`^(${edits.join('|')})${unfinished ? '' : '$'}`, 'u');
 }
 
-async function mend(db: Database, typed: string, isLast: boolean) {
-  const unfinished = isLast && typed.length >= SHORTEST_MENDED_BEGINNING;
-  const shortened = splits(typed).map(cut => cut.before + cut.next + cut.rest);
-  const candidates = await db.rows<{word: string}>(sql`
-    select distinct word
-    from unnest(${[typed, ...shortened]}::text[]) typed, lateral (
-      select word from place_word_variants
-      where variant between typed and typed || ${unfinished ? LAST_CHARACTER : ''}
-      order by variant limit 500
-    ) sharing`);
-  const pattern = oneTypoFrom(typed, unfinished);
-  return candidates.map(({word}) => word).filter(word => pattern.test(word));
+function variantsOf(word: string) {
+  return [word, ...splits(word).map(cut => cut.before + cut.next + cut.rest)];
 }
 
 /** The known words that each typed word may have been meant as. */
 export async function findMendings(db: Database, words: string[]) {
-  const mendings = new Map<string, string[]>();
-  for (const word of words) {
-    if (word.length >= SHORTEST_MENDED_WORD && /^\p{L}+$/u.test(word)) {
-      mendings.set(word, await mend(db, word, word === words.at(-1)));
-    }
-  }
-  return mendings;
+  const mendable = words.filter(
+    word => word.length >= SHORTEST_MENDED_WORD && /^\p{L}+$/u.test(word),
+  );
+  const isUnfinished = (word: string) =>
+    word === words.at(-1) && word.length >= SHORTEST_MENDED_BEGINNING;
+  const lows = mendable.flatMap(variantsOf);
+  const highs = mendable.flatMap(word =>
+    variantsOf(word).map(low =>
+      isUnfinished(word) ? low + LAST_CHARACTER : low,
+    ),
+  );
+  const rows = await db.rows<{word: string}>(sql`
+    select distinct word
+    from unnest(${lows}::text[], ${highs}::text[]) span (low, high), lateral (
+      select word from place_word_variants
+      where variant between low and high order by variant limit 500
+    ) sharing`);
+  const candidates = rows.map(({word}) => word);
+  return new Map(
+    mendable.map(typed => {
+      const pattern = oneTypoFrom(typed, isUnfinished(typed));
+      return [typed, candidates.filter(word => pattern.test(word))];
+    }),
+  );
 }
