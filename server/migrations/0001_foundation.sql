@@ -17,14 +17,16 @@ create function pick_columns(record jsonb, names text[])
 returns jsonb language sql immutable strict
 return (select jsonb_object_agg(name, record -> name) from unnest(names) name);
 
--- Tells every server process, at commit, how the named columns of a row changed.
--- Name only short columns: a payload holds under 8000 bytes.
+-- Tells every server process of a change, at commit. A payload holds under 8000 bytes.
+create function announce(table_name text, before jsonb, after jsonb)
+returns void language sql
+return pg_notify('changes',
+  jsonb_build_object('table', table_name, 'before', before, 'after', after)::text);
+
+-- Announces the named columns of each changed row. Name only short ones.
 create function announce_change() returns trigger language plpgsql as $$
 begin
-  perform pg_notify('changes', jsonb_build_object(
-    'table', tg_table_name,
-    'before', pick_columns(to_jsonb(old), tg_argv),
-    'after', pick_columns(to_jsonb(new), tg_argv)
-  )::text);
+  perform announce(tg_table_name,
+    pick_columns(to_jsonb(old), tg_argv), pick_columns(to_jsonb(new), tg_argv));
   return null;
 end $$;

@@ -64,10 +64,6 @@ create trigger announce
 after insert or update of address, hidden, author_hidden on messages
 for each row execute function announce_change('id', 'thread_id', 'sender_id', 'recipient_id');
 
--- Without the id, PostgreSQL folds all the rows of one reading into one announcement.
-create trigger announce_read after update of read_at on messages
-for each row execute function announce_change('read_at', 'thread_id', 'sender_id', 'recipient_id');
-
 create table reservations (
   item_id uuid primary key references items on delete cascade,
   thread_id uuid not null unique references threads on delete cascade,

@@ -49,11 +49,16 @@ export function insertMessages(
     from thread returning recipient_id`);
 }
 
+/** Announces the reading once, where a trigger would run for every message. */
 export async function markRead({db, viewer, now}: Call, threadId: string) {
   await db.run(sql`
-    update messages set read_at = greatest(created_at, ${now})
-    where recipient_id = ${viewer.id} and thread_id = ${threadId}
-      and read_at is null and shown`);
+    with marked as (
+      update messages set read_at = greatest(created_at, ${now})
+      where recipient_id = ${viewer.id} and thread_id = ${threadId}
+        and read_at is null and shown
+      returning read_at, thread_id, sender_id, recipient_id)
+    select announce('messages', null, to_jsonb(latest))
+    from (table marked order by read_at desc limit 1) latest`);
 }
 
 export async function blankAddresses({db}: Work, where: Sql) {
