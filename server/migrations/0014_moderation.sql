@@ -41,13 +41,15 @@ join lateral (
   union all
   select body, hidden from comments where id = target_id
   union all
-  select string_agg(id || ' ' || body, E'\n' order by created_at), bool_and(hidden)
+  select string_agg(id || ' ' || coalesce(address, body), E'\n' order by created_at),
+    bool_and(hidden) is true
   from (
     select * from messages
     where thread_id = target_id and sender_id is not distinct from reported.author_id
+      and coalesce(address, body) <> ''
     order by created_at desc limit 20
   ) latest
-  having target_type = 'thread'
+  having exists (select from threads where id = target_id)
 ) content on true
 order by report_count desc, last_reported_at;
 

@@ -86,3 +86,16 @@ it('silences Anonymous on that one post only', async () => {
   });
   expect(await tom.pushes()).toMatchObject([{body: 'Heard'}]);
 });
+
+it('keeps a blocked person’s messages away after they delete their account', async () => {
+  const [maya, tom] = await people();
+  const thread = await ask(tom, await maya.postItem(freshSpot()), 'Hello');
+  await maya.post(`${thread.path}/block`);
+  await say(tom, thread, 'Pest');
+  await tom.delete('/me');
+
+  expect(await maya.get('/threads')).toMatchObject({
+    threads: [],
+    unread_count: 0,
+  });
+});

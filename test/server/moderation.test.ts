@@ -43,6 +43,25 @@ it('queues each kind of record with its text, counting a person once', async () 
   }
 });
 
+it('queues a thread with all that the reported person typed, though the reporter leaves', async () => {
+  const {owner, other, thread} = await setScene(signUp);
+  await report(other, 'thread', thread, 'unsafe');
+  expect(await queued(thread)).toMatchObject([{text: null, hidden: false}]);
+
+  await owner.put(`/threads/${thread.id}/reservation`, {});
+  const {id} = await owner.post(`/threads/${thread.id}/share-address`, {
+    address: 'Rude words',
+  });
+  expect(await queued(thread)).toMatchObject([{text: `${id} Rude words`}]);
+
+  const threat = await owner.post(`/threads/${thread.id}/messages`, {
+    body: 'Or else',
+  });
+  await owner.post(`/threads/${thread.id}/block`);
+  await other.delete('/me');
+  expect(await queued(thread)).toMatchObject([{text: `${threat.id} Or else`}]);
+});
+
 it('takes "already gone" as a Gone report, not the moderator’s', async () => {
   const {other, item} = await setScene(signUp);
   await report(other, 'item', item, 'already_gone');

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import type {Call} from '../../context';
+import {threadsOnlySeenBy} from '../threads/queries';
 import {blankAddresses} from '../threads/writes';
 import {endReservations, releaseReservations} from './releasing';
 
@@ -14,7 +15,10 @@ export async function endHandover(tx: Call, threadId: string): Promise<void> {
   await blankAddresses(tx, sql`thread_id = ${threadId} and sender_id = ${id}`);
 }
 
-/** The first step of deleting an account. What others can still read stays. */
+/**
+ * The first step of deleting an account. A thread stays for its other person, or for
+ * the moderator. One behind a block goes, or it would come back once the block had gone.
+ */
 export async function leaveThreads(tx: Call): Promise<void> {
   const {id} = tx.viewer;
   await endReservations(tx, sql`owner_id = ${id}`);
@@ -22,6 +26,6 @@ export async function leaveThreads(tx: Call): Promise<void> {
   await blankAddresses(tx, sql`sender_id = ${id}`);
   await tx.db.run(sql`
     delete from threads where id in (
-      select id from thread_sides
-      where user_id = ${id} and (counterpart_id is null or first_message_at is null))`);
+      ${threadsOnlySeenBy(id)}
+      except select target_id from reports where reporter_id = ${id})`);
 }

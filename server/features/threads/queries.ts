@@ -127,6 +127,13 @@ export async function countUnread(db: Database, userId: string) {
   return unread?.count ?? 0;
 }
 
+/** Selects the ids of a user's threads that the other person can't open, or has no need to. */
+export function threadsOnlySeenBy(userId: string): Sql {
+  return sql`
+    select side.id from ${SIDES} where side.counterpart_id = ${userId}
+      and (side.user_id is null or side.first_message_at is null or not ${UNBLOCKED})`;
+}
+
 export interface ThreadPeople {
   id: string;
   owner_id: string | null;
