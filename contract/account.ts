@@ -2,7 +2,8 @@ import {z} from 'zod';
 import {idSchema, type Timestamp} from './fields';
 import {latSchema, lngSchema} from './geo';
 import {TEXT_LIMITS} from './limits';
-import type {Category} from './posts';
+import {ANONYMOUS_NAME, DELETED_NAME, type Category} from './posts';
+import {plainWords} from './searchWords';
 import {opaqueString, typedText} from './text';
 
 export const authProviderSchema = z.enum(['apple', 'google']);
@@ -16,7 +17,16 @@ export const credentialsSchema = z.object({
 });
 export type Credentials = z.output<typeof credentialsSchema>;
 
-export const displayNameSchema = typedText('name', TEXT_LIMITS.displayName);
+const lettersOf = (name: string) => plainWords(name).join('');
+const RESERVED_NAMES = [ANONYMOUS_NAME, DELETED_NAME].map(lettersOf);
+
+export const displayNameSchema = typedText(
+  'name',
+  TEXT_LIMITS.displayName,
+).refine(
+  name => !RESERVED_NAMES.includes(lettersOf(name)),
+  'That name would confuse neighbours. A nickname is fine.',
+);
 
 export const profileChangesSchema = z
   .object({

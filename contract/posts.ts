@@ -40,6 +40,11 @@ export function nameOf(person: Person | null): string {
   return person?.display_name ?? ANONYMOUS_NAME;
 }
 
+/** The name is proof enough, because nobody may choose it. */
+export function hasLeft(person: Person | null): boolean {
+  return person?.display_name === DELETED_NAME;
+}
+
 export const titleSchema = typedText('title', TEXT_LIMITS.title);
 
 export const descriptionSchema = typedText(

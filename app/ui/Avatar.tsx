@@ -1,13 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 import {splitGraphemes} from 'unicode-segmenter/grapheme';
-import type {Person} from '../../contract/posts';
+import {hasLeft, type Person} from '../../contract/posts';
 import {RADIUS} from '../styles';
 import {useControlLook} from './controlLook';
 import {Icon} from './Icon';
 import {ServerImage} from './ServerImage';
 import {Text} from './Text';
 
-/** A photo or an initial. Someone anonymous has neither, only a neutral mark. */
+/** A photo or an initial. Someone anonymous or deleted has neither, only a neutral mark. */
 export function Avatar({
   person,
   size = 36,
@@ -15,11 +15,9 @@ export function Avatar({
   person: Person | null;
   size?: number;
 }) {
-  const {surface, ink} = useControlLook(
-    'tinted',
-    person ? 'action' : 'neutral',
-  );
-  const [initial] = splitGraphemes(person?.display_name ?? '');
+  const named = hasLeft(person) ? null : person;
+  const {surface, ink} = useControlLook('tinted', named ? 'action' : 'neutral');
+  const [initial] = splitGraphemes(named?.display_name ?? '');
   const fontSize = Math.round(size * 0.44);
   return (
     <View

@@ -1,4 +1,5 @@
 import {expect, it} from 'vitest';
+import {displayNameSchema} from '../../contract/account';
 import {TEXT_LIMITS} from '../../contract/limits';
 import {titleSchema} from '../../contract/posts';
 import {searchWords} from '../../contract/searchWords';
@@ -27,4 +28,15 @@ it('reduces text to plain words and their singulars', () => {
   expect(searchWords('Kid’s CAFÉ shelves, 100%').join(' ')).toBe(
     'kids kid cafe shelves shelf 100 %',
   );
+});
+
+it.each([
+  ['Anonymous', false],
+  ['anónymous.', false],
+  ['Anon\u200bymous', false],
+  [' DELETED  user', false],
+  ['Anonymous Andy', true],
+  ['🌻', true],
+])('knows whether %j is a name that anyone may take', (name, allowed) => {
+  expect(displayNameSchema.safeParse(name).success).toBe(allowed);
 });

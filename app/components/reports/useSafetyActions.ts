@@ -1,5 +1,5 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
-import {nameOf, type Person} from '../../../contract/posts';
+import {hasLeft, nameOf, type Person} from '../../../contract/posts';
 import type {ReportReason, SafetyTarget} from '../../../contract/safety';
 import {api} from '../../services/api/client';
 import {confirm, showMenu, showToast, type MenuAction} from '../../ui';
@@ -34,6 +34,8 @@ const REASONS: (Omit<MenuAction, 'onPress'> & {reason: ReportReason})[] = [
 interface Subject extends SafetyTarget {
   /** Whoever wrote it, or null if they are anonymous. */
   author: Person | null;
+  /** A pickup is arranged, which a block would end. */
+  endsHandover?: boolean;
   /** The place to leave a screen that the block has just hidden. */
   onBlocked?(): void;
 }
@@ -41,6 +43,7 @@ interface Subject extends SafetyTarget {
 /** Report and Block, for the menu of someone else's post, comment or thread. */
 export function useSafetyActions({
   author,
+  endsHandover,
   onBlocked,
   ...target
 }: Subject): MenuAction[] {
@@ -85,9 +88,10 @@ export function useSafetyActions({
     const effect = author
       ? 'You won’t see their posts, comments or messages.'
       : 'You won’t see this post, or messages about it.';
+    const pickup = endsHandover ? ' This also calls off the pickup.' : '';
     const sure = await confirm({
       title: `Block ${name}?`,
-      message: `${effect} They won’t be told, and you can undo it in Profile.`,
+      message: `${effect} They won’t know they’re blocked, and you can undo it in Profile.${pickup}`,
       confirmLabel: 'Block',
       destructive: true,
     });
@@ -96,13 +100,16 @@ export function useSafetyActions({
     }
   }
 
-  return [
-    {label: `Report ${noun}`, icon: 'flag-outline', onPress: askWhy},
-    {
-      label: `Block ${name}`,
-      icon: 'ban-outline',
-      destructive: true,
-      onPress: askToBlock,
-    },
-  ];
+  const reporting: MenuAction = {
+    label: `Report ${noun}`,
+    icon: 'flag-outline',
+    onPress: askWhy,
+  };
+  const blocking: MenuAction = {
+    label: `Block ${name}`,
+    icon: 'ban-outline',
+    destructive: true,
+    onPress: askToBlock,
+  };
+  return hasLeft(author) ? [reporting] : [reporting, blocking];
 }

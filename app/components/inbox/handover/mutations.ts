@@ -22,10 +22,14 @@ function useConfirmedRemoval(
   return {ask, isPending};
 }
 
-export function useRelease({id, person}: Thread) {
+export function useRelease({id, person, mine, shared_place}: Thread) {
+  const caution =
+    mine && shared_place
+      ? ' Your address stays shared until you withdraw it.'
+      : '';
   return useConfirmedRemoval(`/threads/${id}/reservation`, {
     title: 'Release the reservation?',
-    message: `${person?.display_name ?? 'The giver'} will be told, and anyone else who asked will hear that it’s free again.`,
+    message: `${person?.display_name ?? 'The giver'} will be told, and anyone else who asked will hear that it’s free again.${caution}`,
     confirmLabel: 'Release',
     cancelLabel: 'Keep it',
   });

@@ -1,7 +1,7 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
-import {nameOf} from '../../../../contract/posts';
+import {hasLeft, nameOf} from '../../../../contract/posts';
 import type {Thread} from '../../../../contract/threads';
 import {makeStyles, SPACE} from '../../../styles';
 import {
@@ -27,6 +27,7 @@ export function ThreadHeader({thread}: {thread: Thread}) {
     target_type: 'thread',
     target_id: thread.id,
     author: person,
+    endsHandover: Boolean(thread.reservation ?? thread.shared_place),
     // Blocking a poster hides their post, which may be the screen behind this one.
     onBlocked: () =>
       navigation.dispatch(
@@ -55,7 +56,7 @@ export function ThreadHeader({thread}: {thread: Thread}) {
         </View>
         <IconButton
           icon="ellipsis-horizontal"
-          label="Report or block"
+          label={hasLeft(person) ? 'Report' : 'Report or block'}
           onPress={() => showMenu({title: name, actions})}
         />
       </Inline>
