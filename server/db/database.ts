@@ -1,4 +1,5 @@
 import {hash} from 'node:crypto';
+import pRetry from 'p-retry';
 import pg from 'pg';
 import type {Logger} from 'pino';
 import sql, {type Sql} from 'sql-template-tag';
@@ -19,7 +20,7 @@ export interface Database {
   one<Row extends object>(query: Sql): Promise<Row>;
   /** Resolves how many rows were affected. */
   run(query: Sql): Promise<number>;
-  /** Inside a transaction, this joins it. */
+  /** Inside a transaction, this joins it. One that loses a race runs `steps` again. */
   transaction<Result>(
     steps: (db: Database) => Promise<Result>,
   ): Promise<Result>;
@@ -27,6 +28,16 @@ export interface Database {
 
 // Lost or refused connections, deadlocks, exhausted resources, shutdowns and time-outs.
 const PASSING_FAULTS = /^(08|28|3D|40|53|55|57)/;
+
+// A deadlock, or a row deleted just before it was referred to (an account, say).
+const LOST_RACES = ['40P01', '23503'];
+
+function lostARace(error: Error) {
+  const fault = error.cause ?? error;
+  return (
+    fault instanceof pg.DatabaseError && LOST_RACES.includes(fault.code ?? '')
+  );
+}
 
 function rethrowOutage(error: unknown): never {
   throw unavailable('Kerbfind', error);
@@ -71,24 +82,34 @@ function databaseOn(
   };
 }
 
+async function transact<Result>(
+  pool: pg.Pool,
+  steps: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect().catch(rethrowOutage);
+  const tx: Database = databaseOn(client, joined => joined(tx));
+  try {
+    await tx.run(sql`begin`);
+    const result = await steps(tx);
+    await tx.run(sql`commit`);
+    client.release();
+    return result;
+  } catch (error) {
+    // Releasing with an error discards a connection that can't roll back.
+    await client.query('rollback').then(() => client.release(), client.release);
+    throw error;
+  }
+}
+
 export function createDatabase(pool: pg.Pool): Database {
-  return databaseOn(pool, async steps => {
-    const client = await pool.connect().catch(rethrowOutage);
-    const tx: Database = databaseOn(client, joined => joined(tx));
-    try {
-      await tx.run(sql`begin`);
-      const result = await steps(tx);
-      await tx.run(sql`commit`);
-      client.release();
-      return result;
-    } catch (error) {
-      // Releasing with an error discards a connection that can't roll back.
-      await client
-        .query('rollback')
-        .then(() => client.release(), client.release);
-      throw error;
-    }
-  });
+  // The next run sees what the winner did, and so succeeds or gives the right refusal.
+  return databaseOn(pool, steps =>
+    pRetry(() => transact(pool, steps), {
+      retries: 2,
+      minTimeout: 0,
+      shouldRetry: lostARace,
+    }),
+  );
 }
 
 export function createPool(

@@ -12,13 +12,15 @@ export function createOnce(
 ): Promise<string> {
   return inTransaction(call, async tx => {
     const newId = randomUUID();
-    const {id} = call.idempotencyKey
-      ? await tx.db.one<{id: string}>(sql`
+    // A user who has just been deleted gets no key, and `create` refuses them.
+    const kept = call.idempotencyKey
+      ? await tx.db.first<{id: string}>(sql`
           insert into idempotency_keys (user_id, key, record_id)
-          values (${call.viewer.id}, ${call.idempotencyKey}, ${newId})
+          select id, ${call.idempotencyKey}, ${newId} from users where id = ${call.viewer.id}
           on conflict (user_id, key) do update set key = excluded.key
           returning record_id as id`)
-      : {id: newId};
+      : undefined;
+    const id = kept?.id ?? newId;
     if (id === newId) {
       await create(tx, id);
     }

@@ -5,7 +5,7 @@ import {inTransaction, type Call} from '../../context';
 import {defineJob} from '../../jobs/job';
 import {deletePhotos} from '../photos/removal';
 import {leaveThreads} from '../reservations/parting';
-import {lockViewer} from '../users/queries';
+import {lockViewerForDeletion} from '../users/queries';
 import {deleteUser} from './queries';
 
 export const revokeSignIn = defineJob({
@@ -23,7 +23,7 @@ export function deleteAccount(call: Call): Promise<void> {
       id,
       auth_provider: provider,
       revocation_token: token,
-    } = await lockViewer(tx);
+    } = await lockViewerForDeletion(tx);
     await leaveThreads(tx);
     await deletePhotos(tx.db, sql`owner_id = ${id}`);
     await deleteUser(tx.db, id);

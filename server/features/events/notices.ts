@@ -1,9 +1,10 @@
 import {tz} from '@date-fns/tz';
 import {format} from 'date-fns/format';
 import {isEqual} from 'es-toolkit';
-import type {Call, Work} from '../../context';
+import {inTransaction, type Call, type Work} from '../../context';
 import {requireVisiblePost} from '../posts/access';
 import {notify} from '../push/service';
+import {lockViewer} from '../users/queries';
 import {findFollowers, type EventColumns} from './queries';
 import {insertCalendarAdd} from './writes';
 
@@ -59,7 +60,10 @@ export async function noticeChanges(
   }
 }
 
-export async function followInCalendar(call: Call, id: string): Promise<void> {
-  await requireVisiblePost(call, {type: 'event', id});
-  await insertCalendarAdd(call, id);
+export function followInCalendar(call: Call, id: string): Promise<void> {
+  return inTransaction(call, async tx => {
+    await lockViewer(tx);
+    await requireVisiblePost(tx, {type: 'event', id});
+    await insertCalendarAdd(tx, id);
+  });
 }

@@ -3,6 +3,7 @@ import {GONE_RULE} from '../../../contract/itemLife';
 import type {ItemDetail} from '../../../contract/items';
 import {inTransaction, type Call} from '../../context';
 import {notify} from '../push/service';
+import {lockViewer} from '../users/queries';
 import {lockActiveItem} from './access';
 import {
   countGoneReports,
@@ -30,6 +31,7 @@ async function countReport(tx: Call, item: ItemRow) {
 
 export function reportGone(call: Call, id: string): Promise<ItemDetail> {
   return inTransaction(call, async tx => {
+    await lockViewer(tx);
     const item = await lockActiveItem(tx, id);
     // The owner's doesn't count: they have Mark taken.
     if (item.owner_id !== tx.viewer.id) {

@@ -1,6 +1,7 @@
 import type {NewReport} from '../../../contract/safety';
-import type {Call} from '../../context';
+import {inTransaction, type Call} from '../../context';
 import {reportGone} from '../items/freshness';
+import {lockViewer} from '../users/queries';
 import {requireAuthor} from './authors';
 import {saveReport} from './queries';
 import {reportView} from './views';
@@ -11,6 +12,9 @@ export async function report(call: Call, input: NewReport): Promise<NewReport> {
     await reportGone(call, input.target_id);
     return input;
   }
-  const {userId} = await requireAuthor(call, input);
-  return reportView(await saveReport(call, input, userId));
+  return inTransaction(call, async tx => {
+    await lockViewer(tx);
+    const {userId} = await requireAuthor(tx, input);
+    return reportView(await saveReport(tx, input, userId));
+  });
 }

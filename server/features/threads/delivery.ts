@@ -1,12 +1,13 @@
 import {summaryOf} from '../../../contract/messages';
 import {nameOf} from '../../../contract/posts';
 import type {PushMessage} from '../../../contract/push';
-import type {Thread} from '../../../contract/threads';
+import {READ_ONLY_REASONS, type Thread} from '../../../contract/threads';
 import type {Work} from '../../context';
+import {Problem} from '../../problem';
 import {notifyEach} from '../push/service';
 import {findSides} from './queries';
 import {threadView} from './views';
-import {insertMessages, type NewMessage} from './writes';
+import {insertMessages, WRITTEN_KINDS, type NewMessage} from './writes';
 
 // Made from the recipient's own view, so it names nobody whom the thread doesn't.
 // It never holds an address, because a push can't be withdrawn.
@@ -26,6 +27,10 @@ export async function deliver(
   message: NewMessage,
 ): Promise<void> {
   const added = await insertMessages(tx, threadIds, message);
+  // The recipient's account went while this waited for the thread.
+  if (added.length === 0 && WRITTEN_KINDS.includes(message.kind)) {
+    throw new Problem('wrong_state', READ_ONLY_REASONS.person_left);
+  }
   const recipientIds = added.map(row => row.recipient_id);
   const sides = await findSides(tx, threadIds, recipientIds);
   await notifyEach(

@@ -5,6 +5,7 @@ import {inTransaction, type Call} from '../../context';
 import {timeKey, toPage} from '../../db/paging';
 import {Problem} from '../../problem';
 import {requireOwnPost, requireVisiblePost} from '../posts/access';
+import {lockViewer} from '../users/queries';
 import {requireThread, requireWritableThread} from './access';
 import {countUnread, findAskersPage, findInboxPage} from './queries';
 import {threadView} from './views';
@@ -16,6 +17,7 @@ export function openThread(
   {parent_type: type, parent_id: id}: NewThread,
 ): Promise<Thread> {
   return inTransaction(call, async tx => {
+    await lockViewer(tx);
     const post = await requireVisiblePost(tx, {type, id});
     if (post.owner_id === tx.viewer.id) {
       throw new Problem('not_allowed', 'You can’t message yourself.');

@@ -51,6 +51,11 @@ export function lockViewer(tx: Call): Promise<UserRow> {
   return selectViewer(tx, sql`for no key update`);
 }
 
+/** Also holds back everyone's new rows that would refer to the user. */
+export function lockViewerForDeletion(tx: Call): Promise<UserRow> {
+  return selectViewer(tx, sql`for update`);
+}
+
 export async function saveProfile(db: Database, user: UserRow) {
   await db.run(sql`
     update users set
