@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {idSchema, type Page, type Timestamp} from './fields';
+import type {Page, Timestamp} from './fields';
 import {TEXT_LIMITS} from './limits';
 import type {Person, PostRef} from './posts';
 import {typedText} from './text';
@@ -30,16 +30,7 @@ export type CommentPage = Page<'comments', Comment> & {
   post: {title: string; open: boolean; mine: boolean; anonymous: boolean};
 };
 
-/** Names the post whose comments are on screen. It replaces the last. */
-export const watchCommentsFrameSchema = z.object({
-  type: z.literal('comments.watch'),
-  post_id: idSchema,
-});
-
-export type CommentClientFrame = z.input<typeof watchCommentsFrameSchema>;
-
 export type CommentServerFrame =
-  | {type: 'comments.watching'}
   | {type: 'comment.created'; comment: Comment}
   | {type: 'comment.updated'; comment: Comment}
   | {type: 'comment.removed'; id: string; parent_id: string};

@@ -1,8 +1,9 @@
 import {z} from 'zod';
-import type {CommentClientFrame, CommentServerFrame} from './comments';
+import type {CommentServerFrame} from './comments';
 import type {ErrorCode} from './errors';
 import type {EventClientFrame, EventServerFrame} from './events';
 import type {NearbyClientFrame, NearbyServerFrame} from './nearby';
+import type {WatchFrame} from './postFeeds';
 import type {RequestClientFrame, RequestServerFrame} from './requests';
 import {opaqueString} from './text';
 import type {InboxServerFrame} from './threads';
@@ -25,13 +26,14 @@ export type ClientFrame =
   | NearbyClientFrame
   | EventClientFrame
   | RequestClientFrame
-  | CommentClientFrame;
+  | WatchFrame;
 
 export type ServerFrame =
   | {type: 'ready'}
   | {type: 'pong'}
   | {type: 'error'; code: ErrorCode; message: string}
   | {type: 'me.updated'}
+  | {type: 'post.watching'}
   | NearbyServerFrame
   | EventServerFrame
   | RequestServerFrame

@@ -1,7 +1,6 @@
 import {z} from 'zod';
 import {boundsQuerySchema} from './bounds';
 import {
-  idSchema,
   pageQuerySchema,
   queryList,
   queryNumber,
@@ -82,13 +81,7 @@ export const subscribeFrameSchema = itemFiltersSchema
     q: keywordsSchema,
   });
 
-export const watchFrameSchema = z.object({
-  type: z.literal('item.watch'),
-  id: idSchema.nullable(),
-});
-
-export type NearbyClientFrame =
-  z.input<typeof subscribeFrameSchema> | z.input<typeof watchFrameSchema>;
+export type NearbyClientFrame = z.input<typeof subscribeFrameSchema>;
 
 /** `from` and `to` are null where the item wasn't, or isn't, a result of the subscription. */
 export interface ItemMove extends Revised {
@@ -103,5 +96,4 @@ export type ItemFrame =
       item: Item | {id: string; status: 'removed'};
     } & ItemMove);
 
-export type NearbyServerFrame =
-  ({type: 'subscribed'} & Revised) | {type: 'item.watching'} | ItemFrame;
+export type NearbyServerFrame = ({type: 'subscribed'} & Revised) | ItemFrame;

@@ -1,5 +1,13 @@
 import {z} from 'zod';
+import {idSchema} from './fields';
 import {latSchema, lngSchema, radiusKmSchema} from './geo';
+
+/** Names the post that is on screen, to hear of it and its comments wherever it is. */
+export const watchFrameSchema = z.object({
+  type: z.literal('post.watch'),
+  id: idSchema,
+});
+export type WatchFrame = z.input<typeof watchFrameSchema>;
 
 // Events and requests are each followed within a circle, with frames of one shape.
 

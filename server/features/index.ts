@@ -10,6 +10,7 @@ import {legal} from './legal';
 import {nearby} from './nearby';
 import {photos} from './photos';
 import {places} from './places';
+import {posts} from './posts';
 import {push} from './push';
 import {requests} from './requests';
 import {reservations} from './reservations';
@@ -26,6 +27,7 @@ export const features: Feature[] = [
   sessions,
   nearby,
   items,
+  posts,
   photos,
   comments,
   threads,

@@ -2,7 +2,8 @@ import {sortBy} from 'es-toolkit';
 import {expect, it} from 'vitest';
 import {toAgenda} from '../../app/components/events/agenda';
 import {blankEvent} from '../../app/components/events/eventForm';
-import {formatHours, zoneNote} from '../../app/components/events/eventTimes';
+import {zoneNote} from '../../app/components/events/eventTimes';
+import {formatHours} from '../../contract/eventHours';
 
 const sale = (id, starts_at, ends_at, status = 'upcoming') => ({
   id,

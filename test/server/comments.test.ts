@@ -15,8 +15,8 @@ async function scene(fields = {}) {
   const path = `/items/${item.id}/comments`;
   async function watch(viewer) {
     const live = await viewer.listen();
-    live.send({type: 'comments.watch', post_id: item.id});
-    await live.next('comments.watching');
+    live.send({type: 'post.watch', id: item.id});
+    await live.next('post.watching');
     return live;
   }
   return {maya, tom, leo, item, path, watch};

@@ -124,6 +124,23 @@ it('tells the host, and those who follow where the event is or was', async () =>
   expect((await near.next('error')).code).toBe('pro_required');
 });
 
+it('tells whoever has an event on screen, wherever they are', async () => {
+  const host = await signUp('Maya');
+  const {id} = await postEvent(host, freshSpot());
+  const live = await tom.listen();
+  live.send({type: 'post.watch', id});
+  await live.next('post.watching');
+
+  await host.post(`/events/${id}/comments`, {body: 'Rain is forecast'});
+  expect((await live.next('comment.created')).comment.parent_id).toBe(id);
+  await host.post(`/events/${id}/cancel`);
+  expect((await live.next('event.updated')).event).toMatchObject({
+    id,
+    status: 'cancelled',
+    mine: false,
+  });
+});
+
 it('hides a blocked host’s named events, but not their anonymous ones', async () => {
   const [host, isla] = [await signUp('Maya'), await signUp('Isla')];
   const spot = freshSpot();

@@ -79,8 +79,8 @@ it('follows an open detail and the owner’s own items, wherever they are', asyn
   const {maya, live} = await street();
   const own = await maya.listen();
   const {id} = await maya.postItem(freshSpot());
-  live.send({type: 'item.watch', id});
-  await live.next('item.watching');
+  live.send({type: 'post.watch', id});
+  await live.next('post.watching');
   await maya.post(`/items/${id}/taken`);
 
   for (const [socket, mine] of [

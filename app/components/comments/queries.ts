@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {
   infiniteQueryOptions,
   useInfiniteQuery,
@@ -13,8 +12,8 @@ import type {
 import {api} from '../../services/api/client';
 import {hasCode} from '../../services/api/errors';
 import {BY_CURSOR} from '../../services/api/paging';
-import {useLiveSubscription} from '../../services/live/hooks';
 import {livePages, patchQuery} from '../inbox/livePages';
+import {useWatchPost} from '../posts/useWatchPost';
 
 const commentPages = livePages(
   'comments',
@@ -33,11 +32,8 @@ const commentsQuery = ({type, id}: CommentParent) =>
 
 /** A post's comments, oldest first. They are live while the screen is in front. */
 export function useComments(post: CommentParent) {
-  const inFront = useIsFocused();
-  useLiveSubscription(
-    inFront ? {type: 'comments.watch', post_id: post.id} : null,
-  );
-  const query = useInfiniteQuery({...commentsQuery(post), enabled: inFront});
+  const enabled = useWatchPost(post.id);
+  const query = useInfiniteQuery({...commentsQuery(post), enabled});
   const comments = useMemo(
     () => commentPages.entriesOf(query.data).reverse(),
     [query.data],

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {formatHours} from '../../../contract/eventHours';
 import type {LocalEvent} from '../../../contract/events';
 import {distanceMetres, type Point} from '../../../contract/geo';
 import {formatDistance} from '../../format/distance';
@@ -13,7 +14,7 @@ import {Card, Icon, Inline, Text, Touchable} from '../../ui';
 import {CalendarButton} from './CalendarButton';
 import {DateTile} from './DateTile';
 import {EventBadges} from './EventBadges';
-import {formatHours, isStillOn, zoneNote} from './eventTimes';
+import {isStillOn, zoneNote} from './eventTimes';
 
 const TRAILING_SUBURB = /,[^,\d]*$/;
 

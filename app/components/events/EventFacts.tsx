@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {formatHours} from '../../../contract/eventHours';
 import type {LocalEvent} from '../../../contract/events';
 import {formatIn, formatTimeLeft, nearDayName} from '../../format/time';
 import {dotted} from '../../format/words';
@@ -9,7 +10,7 @@ import {Card, Inline, Text} from '../../ui';
 import {PostedBy} from '../posts/PostedBy';
 import {DateTile} from './DateTile';
 import {EventBadges} from './EventBadges';
-import {formatHours, statusAt, zoneNote} from './eventTimes';
+import {statusAt, zoneNote} from './eventTimes';
 
 function countdown(event: LocalEvent, now: Date) {
   switch (statusAt(event, now)) {

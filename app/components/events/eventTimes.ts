@@ -1,7 +1,7 @@
 import {tzOffset} from '@date-fns/tz';
 import {statusByClock} from '../../../contract/eventRules';
 import type {EventStatus, LocalEvent} from '../../../contract/events';
-import {formatIn, formatTime} from '../../format/time';
+import {formatIn} from '../../format/time';
 
 export type EventTimes = Pick<
   LocalEvent,
@@ -19,13 +19,6 @@ export function isStillOn(event: LocalEvent, now: Date): boolean {
 
 export function dayKey(zone: string, instant: Date | string): string {
   return formatIn(zone, instant, 'yyyy-MM-dd');
-}
-
-/** "8:00 am – 1:00 pm", or "8:00 am – Sun 10 Jan, 4:00 pm". */
-export function formatHours({starts_at, ends_at, time_zone: zone}: EventTimes) {
-  const oneDay = dayKey(zone, starts_at) === dayKey(zone, ends_at);
-  const endDay = oneDay ? '' : formatIn(zone, ends_at, 'EEE d MMM, ');
-  return `${formatTime(zone, starts_at)} – ${endDay}${formatTime(zone, ends_at)}`;
 }
 
 /** "Sydney time", for a phone whose clock reads differently. */

@@ -11,6 +11,7 @@ import type {Page} from '../../../contract/fields';
 import type {RemovedPost} from '../../../contract/postFeeds';
 import {api} from '../../services/api/client';
 import {BY_CURSOR} from '../../services/api/paging';
+import {useWatchPost} from '../posts/useWatchPost';
 
 type Search = Parameters<typeof api.get>[1];
 
@@ -95,6 +96,7 @@ export function createPostCache<
       queryKey: keyOf(id),
       queryFn: ({signal}) => api.get(`/${plural}/${id}`, {}, signal),
       initialData: () => known(client).find(post => post.id === id),
+      enabled: useWatchPost(id),
       meta: {persist: true},
     });
   }

@@ -1,14 +1,11 @@
 import {groupBy, uniqBy} from 'es-toolkit';
-import {
-  watchCommentsFrameSchema,
-  type CommentServerFrame,
-} from '../../../contract/comments';
+import type {CommentServerFrame} from '../../../contract/comments';
 import {beginWork, type Viewer} from '../../context';
-import {parse} from '../../parse';
-import type {FrameHandlers} from '../../realtime/conversation';
 import type {LiveContext} from '../../realtime/liveServer';
 import {findItems} from '../items/queries';
 import {subscribersAround} from '../nearby/subscriptions';
+import {watchersOf} from '../posts/live';
+import {publicPointOf} from '../posts/place';
 import {findPost, type PostRow} from '../posts/queries';
 import {hasBlocked} from '../posts/visibility';
 import {findCommenterIds, findComments, type CommentRow} from './queries';
@@ -26,25 +23,18 @@ function frameOf(
   return {type, comment: commentView(row, post, viewer)};
 }
 
-export function followComments(live: LiveContext): FrameHandlers {
+export function followComments(live: LiveContext): void {
   const {changes, connections, db} = live;
-  const watches = connections.createRegistry<string>();
 
   /** The post's owner, its commenters, and whoever has it on screen or on their map. */
   async function audienceOf(post: PostRow) {
-    const people = [post.owner_id, ...(await findCommenterIds(db, post.id))];
+    const commenterIds = await findCommenterIds(db, post.id);
     const items = await findItems(beginWork(live), [post.id]);
     const audience = new Set([
-      ...people.flatMap(id => connections.ofUser(id)),
-      ...items.flatMap(({public_lat: lat, public_lng: lng}) =>
-        subscribersAround(live, {lat, lng}),
-      ),
+      ...watchersOf(live, post),
+      ...commenterIds.flatMap(id => connections.ofUser(id)),
+      ...items.flatMap(item => subscribersAround(live, publicPointOf(item))),
     ]);
-    for (const [connection, postId] of watches) {
-      if (postId === post.id) {
-        audience.add(connection);
-      }
-    }
     return [...audience].filter(({viewer}) => !hasBlocked(viewer, post));
   }
 
@@ -72,11 +62,4 @@ export function followComments(live: LiveContext): FrameHandlers {
       }
     }
   });
-
-  return {
-    'comments.watch'(connection, frame) {
-      watches.set(connection, parse(watchCommentsFrameSchema, frame).post_id);
-      connection.send({type: 'comments.watching'});
-    },
-  };
 }

@@ -1,59 +1,57 @@
+import {omit} from 'es-toolkit';
 import {eventFaults} from '../../../contract/eventRules';
-import type {
-  EventChanges,
-  LocalEvent,
-  NewEvent,
+import {
+  newEventSchema,
+  type EventChanges,
+  type LocalEvent,
+  type NewEvent,
 } from '../../../contract/events';
 import {inTransaction, type Call} from '../../context';
-import {createOnce} from '../../db/idempotency';
-import {invalid, notFound, Problem} from '../../problem';
+import {parse} from '../../parse';
+import {invalid, Problem} from '../../problem';
 import {setPhotos} from '../photos/attachments';
 import {requireOwnPost} from '../posts/access';
-import {POSTING_ALLOWANCE} from '../posts/postingLimit';
-import {requireAllowance} from '../users/allowance';
+import {createPost} from '../posts/posting';
+import {insertPost, lockPost, updatePost} from '../posts/writes';
 import {noticeCancellation, noticeChanges} from './notices';
-import {lockEvent, type EventColumns, type EventRow} from './queries';
-import {getEvent} from './reading';
+import type {EventRow} from './queries';
+import {getEvent, requireVisibleEvent} from './reading';
 import {statusOf} from './views';
-import {insertEvent, markCancelled, updateEvent} from './writes';
 
-/** Holds a new or edited event to every rule, and attaches its photos. */
-async function accept(
-  tx: Call,
-  id: string,
-  event: NewEvent,
-): Promise<EventColumns> {
+const refTo = (id: string) => ({type: 'event', id}) as const;
+
+/** Holds a new or edited event to every rule, attaches its photos, and gives its columns. */
+async function accept(tx: Call, id: string, event: NewEvent) {
   const faults = eventFaults(event, tx.now);
   if (Object.keys(faults).length > 0) {
     throw invalid(faults);
   }
   return {
-    ...event,
-    id,
+    ...omit(event, ['food_confirmed', 'lat', 'lng', 'photo_ids']),
     food_kind: event.type === 'free_food' ? event.food_kind : null,
     starts_at: new Date(event.starts_at),
     ends_at: new Date(event.ends_at),
-    cover_photo_id: await setPhotos(tx, {type: 'event', id}, event.photo_ids),
+    public_lat: event.lat,
+    public_lng: event.lng,
+    cover_photo_id: await setPhotos(tx, refTo(id), event.photo_ids),
   };
 }
 
-function asSubmitted(event: EventRow): NewEvent {
-  return {
+function withChanges(event: EventRow, changes: EventChanges): NewEvent {
+  return parse(newEventSchema, {
     ...event,
     food_confirmed: event.type === 'free_food',
     starts_at: event.starts_at.toISOString(),
     ends_at: event.ends_at.toISOString(),
     photo_ids: event.photos.map(photo => photo.id),
-  };
+    ...changes,
+  });
 }
 
 async function lockOwnEvent(tx: Call, id: string): Promise<EventRow> {
-  await requireOwnPost(tx, {type: 'event', id});
-  const event = await lockEvent(tx, id);
-  if (!event) {
-    throw notFound('event');
-  }
-  return event;
+  await requireOwnPost(tx, refTo(id));
+  await lockPost(tx.db, refTo(id));
+  return requireVisibleEvent(tx, id);
 }
 
 function requireStillOn({now}: Call, event: EventRow) {
@@ -70,10 +68,9 @@ export async function createEvent(
   call: Call,
   event: NewEvent,
 ): Promise<LocalEvent> {
-  const id = await createOnce(call, async (tx, newId) => {
-    await requireAllowance(tx, POSTING_ALLOWANCE);
-    await insertEvent(tx, await accept(tx, newId, event));
-  });
+  const id = await createPost(call, async (tx, newId) =>
+    insertPost(tx, refTo(newId), await accept(tx, newId, event)),
+  );
   return getEvent(call, id);
 }
 
@@ -85,9 +82,9 @@ export function changeEvent(
   return inTransaction(call, async tx => {
     const before = await lockOwnEvent(tx, id);
     requireStillOn(tx, before);
-    const after = await accept(tx, id, {...asSubmitted(before), ...changes});
-    await updateEvent(tx, after);
-    await noticeChanges(tx, before, after);
+    const columns = await accept(tx, id, withChanges(before, changes));
+    await updatePost(tx.db, refTo(id), columns);
+    await noticeChanges(tx, before, await requireVisibleEvent(tx, id));
     return getEvent(tx, id);
   });
 }
@@ -98,7 +95,7 @@ export function cancelEvent(call: Call, id: string): Promise<LocalEvent> {
     const event = await lockOwnEvent(tx, id);
     if (!event.cancelled) {
       requireStillOn(tx, event);
-      await markCancelled(tx, id);
+      await updatePost(tx.db, refTo(id), {cancelled: true});
       await noticeCancellation(tx, event);
     }
     return getEvent(tx, id);

@@ -6,9 +6,8 @@ import {photosOf, type PhotoRow} from '../photos/queries';
 import {blockedBy, type Attributed} from '../posts/visibility';
 import type {PersonColumns} from '../users/views';
 
-/** What the host sets. */
-export interface EventColumns {
-  id: string;
+export interface EventRow extends Attributed, PersonColumns {
+  owner_id: string;
   type: EventType;
   food_kind: FoodKind | null;
   title: string;
@@ -19,13 +18,8 @@ export interface EventColumns {
   address: string;
   lat: number;
   lng: number;
-  cover_photo_id: string | null;
   anonymous: boolean;
   allow_messages: boolean;
-}
-
-export interface EventRow extends EventColumns, Attributed, PersonColumns {
-  owner_id: string;
   cancelled: boolean;
   /** Hidden by a moderator. */
   withdrawn: boolean;
@@ -36,7 +30,7 @@ export interface EventRow extends EventColumns, Attributed, PersonColumns {
 export const EVENT_ROWS = sql`
   select events.id, owner_id, persona_id, type, food_kind, title, description,
     starts_at, ends_at, time_zone, address, public_lat as lat, public_lng as lng,
-    cover_photo_id, anonymous, allow_messages, cancelled, events.created_at,
+    anonymous, allow_messages, cancelled, events.created_at,
     display_name, avatar_photo_id, events.hidden or author_hidden as withdrawn,
     ${photosOf(sql`events.id`)} as photos
   from events join users on users.id = owner_id`;
@@ -44,12 +38,6 @@ export const EVENT_ROWS = sql`
 /** In every state: the caller decides who may see them. */
 export function findEvents({db}: Pick<Work, 'db'>, ids: string[]) {
   return db.rows<EventRow>(sql`${EVENT_ROWS} where events.id = any(${ids})`);
-}
-
-export async function lockEvent(tx: Work, id: string) {
-  await tx.db.run(sql`select from events where id = ${id} for update`);
-  // Read afterwards, so that the photos are as fresh as the row.
-  return (await findEvents(tx, [id])).at(0);
 }
 
 export function findOwnEvents({db, viewer}: Call, cursor: string | undefined) {
@@ -71,3 +59,5 @@ export async function findFollowers({db}: Work, id: string): Promise<string[]> {
       and not ${blockedBy(sql`user_id`, 'events')}`);
   return followers.map(follower => follower.user_id);
 }
+
+export type EventColumns = EventRow;

@@ -8,9 +8,8 @@ import type {Page} from '../../../contract/fields';
 import type {Point} from '../../../contract/geo';
 import type {Call} from '../../context';
 import {timeKey, toPage} from '../../db/paging';
-import {notFound} from '../../problem';
 import {requireTierFor} from '../billing/tierGuard';
-import {hasBlocked} from '../posts/visibility';
+import {requireVisible} from '../posts/access';
 import {findEvents, findOwnEvents, type EventRow} from './queries';
 import {findEventPage, findSoonestEvents} from './search';
 import {eventView} from './views';
@@ -20,16 +19,17 @@ function viewFor({viewer, now}: Call, origin?: Point | null) {
     eventView(event, {mine: event.owner_id === viewer.id, now, origin});
 }
 
+export async function requireVisibleEvent(call: Call, id: string) {
+  const [event] = await findEvents(call, [id]);
+  return requireVisible(call, 'event', event);
+}
+
 export async function getEvent(
   call: Call,
   id: string,
   origin?: Point | null,
 ): Promise<LocalEvent> {
-  const [event] = await findEvents(call, [id]);
-  if (!event || event.withdrawn || hasBlocked(call.viewer, event)) {
-    throw notFound('event');
-  }
-  return viewFor(call, origin)(event);
+  return viewFor(call, origin)(await requireVisibleEvent(call, id));
 }
 
 export async function listEvents(

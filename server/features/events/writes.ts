@@ -1,37 +1,6 @@
-import sql, {type Sql} from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import {LISTED_AFTER_END_MS} from '../../../contract/eventRules';
 import type {Call, Work} from '../../context';
-import type {EventColumns} from './queries';
-
-const COLUMNS = sql`
-  type, food_kind, title, description, starts_at, ends_at, time_zone, address,
-  public_lat, public_lng, cover_photo_id, anonymous, allow_messages`;
-
-function valuesOf(event: EventColumns): Sql {
-  return sql`
-    ${event.type}, ${event.food_kind}, ${event.title}, ${event.description},
-    ${event.starts_at}, ${event.ends_at}, ${event.time_zone}, ${event.address},
-    ${event.lat}, ${event.lng}, ${event.cover_photo_id}, ${event.anonymous},
-    ${event.allow_messages}`;
-}
-
-export async function insertEvent(
-  {db, viewer, now}: Call,
-  event: EventColumns,
-) {
-  await db.run(sql`
-    insert into events (id, owner_id, created_at, ${COLUMNS})
-    values (${event.id}, ${viewer.id}, ${now}, ${valuesOf(event)})`);
-}
-
-export async function updateEvent({db}: Work, event: EventColumns) {
-  await db.run(sql`
-    update events set (${COLUMNS}) = (${valuesOf(event)}) where id = ${event.id}`);
-}
-
-export async function markCancelled({db}: Work, id: string) {
-  await db.run(sql`update events set cancelled = true where id = ${id}`);
-}
 
 export async function insertCalendarAdd({db, viewer}: Call, id: string) {
   await db.run(sql`

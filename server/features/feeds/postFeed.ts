@@ -12,13 +12,13 @@ import type {Change} from '../../realtime/changeFeed';
 import {encodeFrame} from '../../realtime/connection';
 import type {LiveFeature} from '../../realtime/liveServer';
 import {requireTierFor} from '../billing/tierGuard';
+import {watchersOf} from '../posts/live';
+import {publicPointOf, type PublicPoint} from '../posts/place';
 import {hasBlocked, type Attributed} from '../posts/visibility';
 
 /** The columns that the table's trigger names. */
-interface Announced extends Attributed {
+interface Announced extends Attributed, PublicPoint {
   owner_id: string;
-  public_lat: number;
-  public_lng: number;
 }
 
 interface PostFeed<Row, Post> {
@@ -30,11 +30,11 @@ interface PostFeed<Row, Post> {
 }
 
 function covers(circle: FeedCircle, post: Announced | null): boolean {
-  const point = post && {lat: post.public_lat, lng: post.public_lng};
+  const point = post && publicPointOf(post);
   return !!point && distanceMetres(circle, point) <= circle.radius * 1000;
 }
 
-/** Sends each change of a post to its owner, and to those who follow where it is or was. */
+/** Sends each change of a post to its watchers, and to those who follow where it is or was. */
 export function postFeed<Row extends Attributed & {withdrawn: boolean}, Post>(
   feed: PostFeed<Row, Post>,
 ): LiveFeature {
@@ -42,7 +42,7 @@ export function postFeed<Row extends Attributed & {withdrawn: boolean}, Post>(
     const circles = live.connections.createRegistry<FeedCircle>();
 
     function audienceOf({before, after, row}: Change<Announced>) {
-      const audience = new Set(live.connections.ofUser(row.owner_id));
+      const audience = watchersOf(live, row);
       for (const [connection, circle] of circles) {
         if (covers(circle, after) || covers(circle, before)) {
           audience.add(connection);

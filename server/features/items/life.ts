@@ -5,10 +5,11 @@ import {inTransaction, type Call} from '../../context';
 import {Problem} from '../../problem';
 import {setPhotos} from '../photos/attachments';
 import {requireOwnPost} from '../posts/access';
+import {lockPost} from '../posts/writes';
 import {onItemEnded} from '../reservations/service';
 import {lockOwnActiveItem, requireVisibleItem} from './access';
 import {getItem} from './reading';
-import {lockItem, updateItem} from './writes';
+import {updateItem} from './writes';
 
 export function extendItem(call: Call, id: string): Promise<ItemDetail> {
   return inTransaction(call, async tx => {
@@ -37,7 +38,7 @@ export function markTaken(call: Call, id: string): Promise<ItemDetail> {
 export function deleteItem(call: Call, id: string): Promise<void> {
   return inTransaction(call, async tx => {
     await requireOwnPost(tx, {type: 'item', id});
-    await lockItem(tx.db, id);
+    await lockPost(tx.db, {type: 'item', id});
     await requireVisibleItem(tx, id);
     await updateItem(tx.db, id, {
       status: 'removed',

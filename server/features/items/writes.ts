@@ -1,10 +1,19 @@
-import sql, {join, raw, type Sql} from 'sql-template-tag';
+import sql, {type Sql} from 'sql-template-tag';
 import {searchWords} from '../../../contract/searchWords';
+import type {Call} from '../../context';
 import type {Database} from '../../db/database';
+import {insertPost, updatePost} from '../posts/writes';
 import type {ItemColumns} from './queries';
 
 type Defaulted =
-  'status' | 'reserved' | 'extended' | 'gone_reports' | 'still_there_at';
+  | 'id'
+  | 'owner_id'
+  | 'created_at'
+  | 'status'
+  | 'reserved'
+  | 'extended'
+  | 'gone_reports'
+  | 'still_there_at';
 
 type NewColumns = Omit<ItemColumns, Defaulted> & {
   search_words: Sql;
@@ -24,24 +33,10 @@ export function wordColumnsOf(item: {title: string; description: string}) {
   };
 }
 
-export async function insertItem(db: Database, columns: NewColumns) {
-  await db.run(sql`
-    insert into items (${join(Object.keys(columns).map(raw))})
-    values (${join(Object.values(columns))})`);
+export function insertItem(tx: Call, id: string, columns: NewColumns) {
+  return insertPost(tx, {type: 'item', id}, columns);
 }
 
-export async function updateItem(
-  db: Database,
-  id: string,
-  columns: ChangedColumns,
-) {
-  const assignments = Object.entries(columns).map(
-    ([name, value]) => sql`${raw(name)} = ${value}`,
-  );
-  await db.run(sql`update items set ${join(assignments)} where id = ${id}`);
-}
-
-/** Makes changes to one item take turns, until the transaction ends. */
-export async function lockItem(db: Database, id: string) {
-  await db.run(sql`select from items where id = ${id} for no key update`);
+export function updateItem(db: Database, id: string, columns: ChangedColumns) {
+  return updatePost(db, {type: 'item', id}, columns);
 }

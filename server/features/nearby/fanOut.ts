@@ -4,9 +4,10 @@ import {encodeFrame, type Connection} from '../../realtime/connection';
 import type {LiveContext} from '../../realtime/liveServer';
 import type {ItemRow} from '../items/queries';
 import {itemView, type ItemViewpoint} from '../items/views';
+import {watchersOf} from '../posts/live';
 import {hasBlocked} from '../posts/visibility';
 import {placementOf, toListing, type Listing, type ListingRow} from './listing';
-import {subscriptionsOf, watchesOf} from './subscriptions';
+import {subscriptionsOf} from './subscriptions';
 
 function frameView(
   change: Change<ListingRow>,
@@ -33,7 +34,6 @@ export function fanOut(
 ): void {
   const now = live.clock.now();
   const time = now.getTime();
-  const {id, owner_id: ownerId} = change.row;
   const before = change.before?.listed ? toListing(change.before) : null;
   const after = change.after?.listed ? toListing(change.after) : null;
   const frames = new Map<string, Buffer>();
@@ -48,7 +48,7 @@ export function fanOut(
     if (told.has(connection) || hasBlocked(viewer, row ?? change.row)) {
       return;
     }
-    const mine = viewer.id === ownerId;
+    const mine = viewer.id === change.row.owner_id;
     const kind = `${mine} ${!from} ${!to}`;
     const frame =
       frames.get(kind) ??
@@ -79,12 +79,7 @@ export function fanOut(
       tell(connection, from, to);
     }
   });
-  watchesOf(live).forEach((watchedId, connection) => {
-    if (watchedId === id) {
-      tell(connection, null, null);
-    }
-  });
-  for (const connection of live.connections.ofUser(ownerId)) {
+  for (const connection of watchersOf(live, change.row)) {
     tell(connection, null, null);
   }
 }

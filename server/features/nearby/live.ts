@@ -1,12 +1,12 @@
 import {uniq} from 'es-toolkit';
-import {subscribeFrameSchema, watchFrameSchema} from '../../../contract/nearby';
+import {subscribeFrameSchema} from '../../../contract/nearby';
 import {parse} from '../../parse';
 import type {LiveFeature} from '../../realtime/liveServer';
 import {requireTierFor} from '../billing/tierGuard';
 import {fanOut} from './fanOut';
 import {findCachedItems} from './itemCache';
 import type {ListingRow} from './listing';
-import {Subscription, subscriptionsOf, watchesOf} from './subscriptions';
+import {Subscription, subscriptionsOf} from './subscriptions';
 
 export const followItems: LiveFeature = live => {
   live.changes.on<ListingRow>('items', async changes => {
@@ -25,10 +25,6 @@ export const followItems: LiveFeature = live => {
       requireTierFor(caller, search);
       subscriptionsOf(live).set(connection, new Subscription(search));
       connection.send({type: 'subscribed', revision: live.changes.revision});
-    },
-    'item.watch'(connection, frame) {
-      watchesOf(live).set(connection, parse(watchFrameSchema, frame).id);
-      connection.send({type: 'item.watching'});
     },
   };
 };

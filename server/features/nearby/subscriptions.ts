@@ -27,11 +27,6 @@ export const subscriptionsOf = perProcess(({connections}: LiveContext) =>
   connections.createRegistry<Subscription>(),
 );
 
-/** The id of the item whose detail each socket has open. */
-export const watchesOf = perProcess(({connections}: LiveContext) =>
-  connections.createRegistry<string | null>(),
-);
-
 /** The sockets whose circle holds a public point, whatever their filters and blocks. */
 export function subscribersAround(live: LiveContext, point: Point) {
   const [place, now] = [toVector(point), live.clock.now()];

@@ -1,18 +1,26 @@
-import type {PostRef} from '../../../contract/posts';
+import type {PostRef, PostType} from '../../../contract/posts';
 import type {Call} from '../../context';
 import {notFound, Problem} from '../../problem';
 import {findPost, type PostRow} from './queries';
-import {hasBlocked} from './visibility';
+import {hasBlocked, type Attributed} from './visibility';
+
+/** A post that is missing, withdrawn or blocked is not there, and nothing says which. */
+export function requireVisible<Row extends Attributed & {withdrawn: boolean}>(
+  {viewer}: Call,
+  type: PostType,
+  post: Row | undefined,
+): Row {
+  if (!post || post.withdrawn || hasBlocked(viewer, post)) {
+    throw notFound(type);
+  }
+  return post;
+}
 
 export async function requireVisiblePost(
   call: Call,
   ref: PostRef,
 ): Promise<PostRow> {
-  const post = await findPost(call, ref);
-  if (!post || post.withdrawn || hasBlocked(call.viewer, post)) {
-    throw notFound(ref.type);
-  }
-  return post;
+  return requireVisible(call, ref.type, await findPost(call, ref));
 }
 
 export async function requireOwnPost(

@@ -1,45 +1,35 @@
-import {snapToGrid} from '../../../contract/privacyGrid';
-import type {
-  NewRequest,
-  RequestChanges,
-  RequestOutcome,
-  WantedRequest,
+import {
+  newRequestSchema,
+  type NewRequest,
+  type RequestChanges,
+  type RequestOutcome,
+  type WantedRequest,
 } from '../../../contract/requests';
 import {inTransaction, type Call} from '../../context';
-import {createOnce} from '../../db/idempotency';
-import {notFound, Problem} from '../../problem';
-import {suburbAt} from '../places/lookup';
+import {parse} from '../../parse';
+import {Problem} from '../../problem';
 import {requireOwnPost} from '../posts/access';
-import {POSTING_ALLOWANCE} from '../posts/postingLimit';
-import {requireAllowance} from '../users/allowance';
+import {areaOf} from '../posts/place';
+import {createPost} from '../posts/posting';
+import {insertPost, lockPost, updatePost} from '../posts/writes';
 import {matchWords} from './matchWords';
-import {lockRequest, type RequestColumns, type RequestRow} from './queries';
-import {getRequest} from './reading';
-import {insertRequest, markDeleted, markEnded, updateRequest} from './writes';
+import type {RequestRow} from './queries';
+import {getRequest, requireVisibleRequest} from './reading';
 
-async function columnsOf(
-  {db}: Call,
-  id: string,
-  request: NewRequest,
-): Promise<RequestColumns> {
-  const publicPoint = snapToGrid(request);
+const refTo = (id: string) => ({type: 'request', id}) as const;
+
+async function columnsOf({db}: Call, request: NewRequest) {
   return {
     ...request,
-    id,
+    ...(await areaOf(db, request)),
     match_words: matchWords(request.title),
-    public_lat: publicPoint.lat,
-    public_lng: publicPoint.lng,
-    approx_address: await suburbAt(db, publicPoint),
   };
 }
 
 async function lockOwnRequest(tx: Call, id: string): Promise<RequestRow> {
-  await requireOwnPost(tx, {type: 'request', id});
-  const request = await lockRequest(tx, id);
-  if (!request) {
-    throw notFound('request');
-  }
-  return request;
+  await requireOwnPost(tx, refTo(id));
+  await lockPost(tx.db, refTo(id));
+  return requireVisibleRequest(tx, id);
 }
 
 function requireOpen({status}: RequestRow) {
@@ -52,10 +42,9 @@ export async function createRequest(
   call: Call,
   request: NewRequest,
 ): Promise<WantedRequest> {
-  const id = await createOnce(call, async (tx, newId) => {
-    await requireAllowance(tx, POSTING_ALLOWANCE);
-    await insertRequest(tx, await columnsOf(tx, newId, request));
-  });
+  const id = await createPost(call, async (tx, newId) =>
+    insertPost(tx, refTo(newId), await columnsOf(tx, request)),
+  );
   return getRequest(call, id);
 }
 
@@ -67,7 +56,8 @@ export function changeRequest(
   return inTransaction(call, async tx => {
     const request = await lockOwnRequest(tx, id);
     requireOpen(request);
-    await updateRequest(tx, await columnsOf(tx, id, {...request, ...changes}));
+    const edited = parse(newRequestSchema, {...request, ...changes});
+    await updatePost(tx.db, refTo(id), await columnsOf(tx, edited));
     return getRequest(tx, id);
   });
 }
@@ -82,13 +72,13 @@ export function endRequest(
     const request = await lockOwnRequest(tx, id);
     if (request.status !== outcome) {
       requireOpen(request);
-      await markEnded(tx, id, outcome);
+      await updatePost(tx.db, refTo(id), {status: outcome});
     }
     return getRequest(tx, id);
   });
 }
 
 export async function deleteRequest(call: Call, id: string): Promise<void> {
-  await requireOwnPost(call, {type: 'request', id});
-  await markDeleted(call, id);
+  await requireOwnPost(call, refTo(id));
+  await updatePost(call.db, refTo(id), {deleted: true});
 }

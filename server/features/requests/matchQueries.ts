@@ -5,9 +5,9 @@ import type {Call} from '../../context';
 import {withinCircle} from '../../db/circle';
 import {pageByTime} from '../../db/paging';
 import {findItems, type ItemRow} from '../items/queries';
+import {publicPointOf} from '../posts/place';
 import {blockedBy} from '../posts/visibility';
 import {findOpenRequests, type RequestRow} from './queries';
-import {publicPointOf} from './views';
 
 // Both directions measure between public points, so a match gives no home away.
 function around(post: ItemRow | RequestRow): Circle {

@@ -3,13 +3,11 @@ import type {Item} from '../../../contract/items';
 import type {WantedRequest} from '../../../contract/requests';
 import type {Call} from '../../context';
 import {timeKey, toPage} from '../../db/paging';
-import {notFound} from '../../problem';
-import {findItems} from '../items/queries';
+import {requireVisibleItem} from '../items/access';
 import {itemView} from '../items/views';
 import {requireOwnPost} from '../posts/access';
 import {findMatchingItems, findMatchingRequests} from './matchQueries';
-import {findRequests} from './queries';
-import {requestPage} from './reading';
+import {requestPage, requireVisibleRequest} from './reading';
 
 /** For a seeker: the items nearby that may be what they asked for. */
 export async function listMatches(
@@ -18,10 +16,7 @@ export async function listMatches(
   cursor: string | undefined,
 ): Promise<Page<'items', Item>> {
   await requireOwnPost(call, {type: 'request', id});
-  const [request] = await findRequests(call, [id]);
-  if (!request) {
-    throw notFound('request');
-  }
+  const request = await requireVisibleRequest(call, id);
   const {rows, next_cursor} = toPage(
     await findMatchingItems(call, request, cursor),
     item => timeKey(item.created_at, item.id),
@@ -37,10 +32,7 @@ export async function listSeekers(
   cursor: string | undefined,
 ): Promise<Page<'requests', WantedRequest>> {
   await requireOwnPost(call, {type: 'item', id});
-  const [item] = await findItems(call, [id]);
-  if (!item) {
-    throw notFound('item');
-  }
+  const item = await requireVisibleItem(call, id);
   return requestPage(
     call,
     await findMatchingRequests(call, item, cursor),

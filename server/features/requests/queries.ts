@@ -8,19 +8,12 @@ import type {
 import type {Call, Work} from '../../context';
 import {pageByTime} from '../../db/paging';
 import {withinRangeOf} from '../feeds/rangeSearch';
+import type {PublicPlace} from '../posts/place';
 import {blockedBy, type Attributed} from '../posts/visibility';
 import type {PersonColumns} from '../users/views';
 
-/** What the seeker sets, and what is worked out from it. */
-export interface RequestColumns extends NewRequest {
-  id: string;
-  match_words: string[];
-  public_lat: number;
-  public_lng: number;
-  approx_address: string;
-}
-
-export interface RequestRow extends RequestColumns, Attributed, PersonColumns {
+export interface RequestRow
+  extends NewRequest, PublicPlace, Attributed, PersonColumns {
   owner_id: string;
   status: RequestStatus;
   /** Deleted by its owner, or hidden by a moderator. */
@@ -29,7 +22,7 @@ export interface RequestRow extends RequestColumns, Attributed, PersonColumns {
 }
 
 const REQUEST_ROWS = sql`
-  select requests.id, owner_id, persona_id, title, match_words, category, note,
+  select requests.id, owner_id, persona_id, title, category, note,
     lat, lng, public_lat, public_lng, approx_address, status, requests.created_at,
     display_name, avatar_photo_id,
     requests.hidden or author_hidden or deleted as withdrawn
@@ -44,12 +37,6 @@ function newestFirst(cursor: string | undefined): Sql {
 export function findRequests({db}: Work, ids: string[]) {
   return db.rows<RequestRow>(
     sql`${REQUEST_ROWS} where requests.id = any(${ids})`,
-  );
-}
-
-export function lockRequest({db}: Work, id: string) {
-  return db.first<RequestRow>(
-    sql`${REQUEST_ROWS} where requests.id = ${id} for update of requests`,
   );
 }
 

@@ -7,9 +7,8 @@ import type {
 } from '../../../contract/requests';
 import type {Call} from '../../context';
 import {timeKey, toPage} from '../../db/paging';
-import {notFound} from '../../problem';
 import {requireTierFor} from '../billing/tierGuard';
-import {hasBlocked} from '../posts/visibility';
+import {requireVisible} from '../posts/access';
 import {
   findOpenRequests,
   findOwnRequests,
@@ -34,16 +33,17 @@ export function requestPage(
   return {requests: rows.map(viewFor(call, origin)), next_cursor};
 }
 
+export async function requireVisibleRequest(call: Call, id: string) {
+  const [request] = await findRequests(call, [id]);
+  return requireVisible(call, 'request', request);
+}
+
 export async function getRequest(
   call: Call,
   id: string,
   origin?: Point | null,
 ): Promise<WantedRequest> {
-  const [request] = await findRequests(call, [id]);
-  if (!request || request.withdrawn || hasBlocked(call.viewer, request)) {
-    throw notFound('request');
-  }
-  return viewFor(call, origin)(request);
+  return viewFor(call, origin)(await requireVisibleRequest(call, id));
 }
 
 export async function listRequests(call: Call, search: RequestSearch) {

@@ -1,14 +1,8 @@
 import {distanceMetres, type Point} from '../../../contract/geo';
 import type {WantedRequest} from '../../../contract/requests';
+import {publicPointOf} from '../posts/place';
 import {personView} from '../users/views';
 import type {RequestRow} from './queries';
-
-export function publicPointOf(post: {
-  public_lat: number;
-  public_lng: number;
-}): Point {
-  return {lat: post.public_lat, lng: post.public_lng};
-}
 
 export function requestView(
   request: RequestRow,

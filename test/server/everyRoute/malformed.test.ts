@@ -114,8 +114,7 @@ it('answers malformed frames without a fault, and keeps the socket', async () =>
     {type: 'subscribe', ...circle, q: 'chair', categories: []},
     {type: 'events.subscribe', ...circle},
     {type: 'requests.subscribe', ...circle},
-    {type: 'comments.watch', post_id: NO_ID},
-    {type: 'item.watch', id: NO_ID},
+    {type: 'post.watch', id: NO_ID},
   ];
   const live = await shared.owner.listen();
   const bursts = valid.flatMap(frame =>

@@ -81,8 +81,8 @@ async function ownerGetsBusy() {
 /** All that three people who were given no address receive, by where it came from. */
 async function collect() {
   const live = await other.listen(NEARBY);
-  live.send({type: 'comments.watch', post_id: item.id});
-  await live.next('comments.watching');
+  live.send({type: 'post.watch', id: item.id});
+  await live.next('post.watching');
   await ownerGetsBusy();
   await live.next(
     'message.created',

@@ -1,17 +1,13 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import type {ScreenProps} from '../../../navigation/routes';
-import {useLiveSubscription} from '../../../services/live/hooks';
 import {PostDetailLoader} from '../../posts/PostDetailLoader';
+import {useWatchPost} from '../../posts/useWatchPost';
 import {itemQuery} from '../queries';
 import {ItemDetailView} from './ItemDetailView';
 
 export function ItemDetailScreen({route}: ScreenProps<'ItemDetail'>) {
   const {id, justPosted} = route.params;
-  // A socket watches one item, so a screen that returns to the front catches up.
-  const inFront = useIsFocused();
-  useLiveSubscription(inFront ? {type: 'item.watch', id} : null);
-  const query = useQuery({...itemQuery(id), enabled: inFront});
+  const query = useQuery({...itemQuery(id), enabled: useWatchPost(id)});
 
   return (
     <PostDetailLoader query={query} noun="item">
