@@ -3,6 +3,7 @@ export {Badge, ProBadge, type BadgeProps} from './Badge';
 export {Button} from './Button';
 export {Card} from './Card';
 export {CATEGORIES} from './categories';
+export {ChatList} from './ChatList';
 export {Chip} from './Chip';
 export {ChoiceChips} from './ChoiceChips';
 export {Composer} from './Composer';

@@ -2,7 +2,7 @@ import {QueryClient} from '@tanstack/react-query';
 import {chunk, sortBy} from 'es-toolkit';
 import fc from 'fast-check';
 import {expect, it, vi} from 'vitest';
-import {livePages, patchQuery} from '../../app/components/inbox/livePages';
+import {livePages, patchQuery} from '../../app/services/api/livePages';
 
 const pages = livePages('rows', row => row.at);
 const rowAt = (id, second) => ({

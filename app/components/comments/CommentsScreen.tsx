@@ -1,7 +1,13 @@
 import type {ScreenProps} from '../../navigation/routes';
 import {useNow} from '../../services/useNow';
-import {EmptyState, Header, Notice, QueryFallback, Screen} from '../../ui';
-import {ChatList} from '../inbox/ChatList';
+import {
+  ChatList,
+  EmptyState,
+  Header,
+  Notice,
+  QueryFallback,
+  Screen,
+} from '../../ui';
 import {CommentComposer} from './CommentComposer';
 import {CommentMenu} from './CommentMenu';
 import {CommentRow} from './CommentRow';

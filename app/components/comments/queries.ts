@@ -11,8 +11,8 @@ import type {
 } from '../../../contract/comments';
 import {api} from '../../services/api/client';
 import {hasCode} from '../../services/api/errors';
+import {livePages, patchQuery} from '../../services/api/livePages';
 import {BY_CURSOR} from '../../services/api/paging';
-import {livePages, patchQuery} from '../inbox/livePages';
 import {useWatchPost} from '../posts/useWatchPost';
 
 const commentPages = livePages(

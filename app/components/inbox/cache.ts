@@ -2,7 +2,7 @@ import type {QueryClient} from '@tanstack/react-query';
 import type {Timestamp} from '../../../contract/fields';
 import type {Message} from '../../../contract/messages';
 import type {Thread} from '../../../contract/threads';
-import {livePages, patchQuery} from './livePages';
+import {livePages, patchQuery} from '../../services/api/livePages';
 import {
   askersQuery,
   inboxQuery,

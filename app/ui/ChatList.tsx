@@ -6,8 +6,8 @@ import {
 import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 import {useEffect, useRef} from 'react';
 import {StyleSheet, type LayoutChangeEvent} from 'react-native';
-import {SPACE} from '../../styles';
-import {Button} from '../../ui';
+import {SPACE} from '../styles';
+import {Button} from './Button';
 
 interface Props<Row> extends Pick<
   FlashListProps<Row>,
