@@ -184,6 +184,7 @@ test('A Sydney sale as daylight saving starts keeps its time on a phone in Perth
 
     const sydney = await openPhone({user: host, at, launch});
     await tap(sydney, 'Edit');
+    await expect(shown(sydney, /In Sydney time/)).toBeVisible();
     await sydney.getByLabel('Start time').fill('08:00');
     await sydney.getByLabel('End time').fill('13:00');
     await sydney.getByLabel('Start date').fill('2027-10-03');
@@ -194,6 +195,7 @@ test('A Sydney sale as daylight saving starts keeps its time on a phone in Perth
     const perth = await openPhone({user: await signUp('Maya'), at, timeZone});
     await perth.getByRole('tab', {name: 'Events'}).click();
     await expect(shown(perth, '8:00 am – 1:00 pm · Sydney time')).toBeVisible();
+    await perth.setAirplaneMode(true);
     await tap(perth, /^Add to calendar/);
     await expect.poll(perth.calendarEntries).toMatchObject([
       {
@@ -202,6 +204,21 @@ test('A Sydney sale as daylight saving starts keeps its time on a phone in Perth
         timeZone: 'Australia/Sydney',
       },
     ]);
+
+    await test.step('added offline and opened from a link, it is still followed', async () => {
+      const told = perth.waitForResponse(/\/calendar$/);
+      await perth.restart(launch);
+      await perth.setAirplaneMode(false);
+      await told;
+      await expect(shown(perth, 'Hosted by Isla')).toBeVisible();
+      await tap(sydney, 'Cancel event', 'Yes, cancel it');
+      await expect(
+        shown(perth, 'The host cancelled this event.'),
+      ).toBeVisible();
+      await expect
+        .poll(perth.notifications)
+        .toMatchObject([{title: expect.stringMatching(/^Cancelled/)}]);
+    });
   } finally {
     await server.clock.advance(db, -seconds);
   }

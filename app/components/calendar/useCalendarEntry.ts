@@ -30,11 +30,16 @@ export function useCalendarEntry(
     // A second tap waits for the first, and then finds it done.
     scope: {id: key},
     async mutationFn() {
-      if (store.read(key, versionSchema) === version) {
+      const earlier = store.read(key, versionSchema);
+      if (earlier === version) {
         showToast('It’s already in your calendar');
       } else if ((await calendar.add(entry)) === 'added') {
         setAddedVersion(version);
-        showToast('It’s in your calendar');
+        showToast(
+          earlier
+            ? 'Added again. Delete the old entry in Calendar.'
+            : 'It’s in your calendar',
+        );
         onAdded?.();
       } else {
         void offerSettings(links, {

@@ -24,15 +24,18 @@ interface Props {
 export function EventBadges({event, saysUpcoming}: Props) {
   const now = useNow();
   const status = statusAt(event, now);
+  const stillOn = isStillOn(event, now);
   const {icon, tone} = EVENT_LOOKS[event.type];
   return (
     <Inline wrap gap={6}>
       <Badge
         label={EVENT_TYPE_LABELS[event.type]}
         icon={icon}
-        tone={isStillOn(event, now) ? tone : 'neutral'}
+        tone={stillOn ? tone : 'neutral'}
       />
-      {event.food_kind && <Badge label={FOOD_KIND_LABELS[event.food_kind]} />}
+      {stillOn && event.food_kind && (
+        <Badge label={FOOD_KIND_LABELS[event.food_kind]} />
+      )}
       {(status !== 'upcoming' || saysUpcoming) && (
         <Badge {...STATUS_BADGES[status]} />
       )}

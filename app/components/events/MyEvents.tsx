@@ -23,7 +23,11 @@ export function MyEvents() {
           dated
           actions={
             isStillOn(event, now) && (
-              <HostButtons event={event} style={styles.actions} />
+              <HostButtons
+                key={event.id}
+                event={event}
+                style={styles.actions}
+              />
             )
           }
         />

@@ -1,14 +1,11 @@
 import {StyleSheet} from 'react-native';
 import type {LocalEvent} from '../../../contract/events';
-import {useOnline} from '../../services/useOnline';
 import {Button, Inline} from '../../ui';
-import {useOpenThread} from '../inbox/useOpenThread';
+import {MessageButton} from '../posts/MessageButton';
 import {useEventCalendar} from './useEventCalendar';
 
 export function VisitorButtons({event}: {event: LocalEvent}) {
   const {added, add} = useEventCalendar(event);
-  const {openThread, isOpening} = useOpenThread();
-  const online = useOnline();
   return (
     <Inline wrap>
       <Button
@@ -20,14 +17,10 @@ export function VisitorButtons({event}: {event: LocalEvent}) {
         onPress={add}
       />
       {event.allow_messages && !event.mine && (
-        <Button
-          label="Message"
-          icon="chatbubble-outline"
+        <MessageButton
+          post={{type: 'event', id: event.id}}
           kind="outline"
-          busy={isOpening}
-          disabled={!online}
           style={styles.message}
-          onPress={() => openThread({type: 'event', id: event.id})}
         />
       )}
     </Inline>

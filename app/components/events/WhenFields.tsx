@@ -8,10 +8,10 @@ import {MOST_DAYS_AHEAD} from '../../../contract/eventRules';
 import {useNow} from '../../services/useNow';
 import {useServices} from '../../services/useServices';
 import {makeStyles, SPACE} from '../../styles';
-import {FieldError, Icon, Inline, Notice, Text} from '../../ui';
+import {FieldError, Icon, Inline, Text} from '../../ui';
 import {FieldAnchor} from '../posts/FieldAnchor';
 import {toTimestamp, type EventFormValues} from './eventForm';
-import {zoneNote} from './eventTimes';
+import {zoneName} from './eventTimes';
 
 const ROWS = {
   starts_at: {label: 'Starts', noun: 'Start', icon: 'calendar-outline'},
@@ -22,10 +22,11 @@ interface RowProps {
   name: keyof typeof ROWS;
   timeZone: string;
   latest?: Date;
+  note?: string;
   onChange(picked: Date): void;
 }
 
-function WhenRow({name, latest, ...picker}: RowProps) {
+function WhenRow({name, latest, note, ...picker}: RowProps) {
   const styles = useStyles();
   const {DateTimePicker} = useServices();
   const now = useNow();
@@ -57,6 +58,11 @@ function WhenRow({name, latest, ...picker}: RowProps) {
         />
       </Inline>
       <FieldError message={fieldState.error?.message} />
+      {note ? (
+        <Text variant="detail" color="muted" style={styles.note}>
+          {note}
+        </Text>
+      ) : null}
       <View style={styles.rule} />
     </FieldAnchor>
   );
@@ -69,7 +75,8 @@ export function WhenFields() {
     control,
     name: ['starts_at', 'ends_at', 'time_zone'],
   });
-  const otherZone = zoneNote({starts_at, ends_at, time_zone}, clock.timeZone());
+  // Nothing here knows the address's zone, so the host is always told which is in use.
+  const onPhone = time_zone === clock.timeZone() ? ', as on your phone' : '';
 
   function setEnd(end: Date) {
     setValue('ends_at', toTimestamp(end));
@@ -86,26 +93,25 @@ export function WhenFields() {
 
   return (
     <>
-      {otherZone ? (
-        <Notice
-          icon="globe-outline"
-          tone="blue"
-          message={`These are in ${otherZone}.`}
-        />
-      ) : null}
       <WhenRow
         name="starts_at"
         timeZone={time_zone}
         latest={addDays(clock.now(), MOST_DAYS_AHEAD)}
         onChange={setStart}
       />
-      <WhenRow name="ends_at" timeZone={time_zone} onChange={setEnd} />
+      <WhenRow
+        name="ends_at"
+        timeZone={time_zone}
+        note={`In ${zoneName(time_zone)}${onPhone}`}
+        onChange={setEnd}
+      />
     </>
   );
 }
 
 const useStyles = makeStyles(colors => ({
   label: {flexGrow: 1, marginLeft: 6},
+  note: {alignSelf: 'flex-end'},
   rule: {
     height: 1,
     marginLeft: 34,

@@ -13,6 +13,7 @@ import {
 import {placeSchema} from '../../../contract/places';
 import type {Clock} from '../../services/ports/clock';
 import {draftPhotosSchema, fromPosted} from '../photos/draftPhoto';
+import {chosen} from '../posts/chosen';
 
 const USUAL_HOURS = {start: 8, end: 13};
 
@@ -20,10 +21,10 @@ export function eventFormSchema(clock: Clock) {
   return newEventSchema
     .omit({lat: true, lng: true, address: true, photo_ids: true})
     .extend({
-      type: eventTypeSchema.nullable().pipe(eventTypeSchema),
-      place: placeSchema
-        .nullable()
-        .pipe(placeSchema.refine(place => place.address, 'Add an address.')),
+      type: chosen(eventTypeSchema),
+      place: chosen(
+        placeSchema.refine(place => place.address, 'Add an address.'),
+      ),
       photos: draftPhotosSchema,
     })
     .superRefine(

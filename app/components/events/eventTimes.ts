@@ -3,10 +3,7 @@ import {statusByClock} from '../../../contract/eventRules';
 import type {EventStatus, LocalEvent} from '../../../contract/events';
 import {formatIn} from '../../format/time';
 
-export type EventTimes = Pick<
-  LocalEvent,
-  'starts_at' | 'ends_at' | 'time_zone'
->;
+type EventTimes = Pick<LocalEvent, 'starts_at' | 'ends_at' | 'time_zone'>;
 
 /** The stored status ages, and no frame marks a start or an end. */
 export function statusAt(event: LocalEvent, now: Date): EventStatus {
@@ -21,11 +18,15 @@ export function dayKey(zone: string, instant: Date | string): string {
   return formatIn(zone, instant, 'yyyy-MM-dd');
 }
 
-/** "Sydney time", for a phone whose clock reads differently. */
+/** "Sydney time". */
+export function zoneName(zone: string): string {
+  return `${zone.replace(/.*\//, '').replace(/_/g, ' ')} time`;
+}
+
+/** The zone's name, for a phone whose clock reads differently. */
 export function zoneNote(times: EventTimes, phoneZone: string): string | null {
   const start = new Date(times.starts_at);
-  const city = times.time_zone.replace(/.*\//, '').replace(/_/g, ' ');
   return tzOffset(times.time_zone, start) === tzOffset(phoneZone, start)
     ? null
-    : `${city} time`;
+    : zoneName(times.time_zone);
 }

@@ -1,17 +1,10 @@
-import {useMutation} from '@tanstack/react-query';
 import type {LocalEvent} from '../../../contract/events';
-import {api} from '../../services/api/client';
-import {retryIfPassing} from '../../services/api/errors';
 import {useCalendarEntry} from '../calendar/useCalendarEntry';
+import {useNoteCalendarAdd} from './calendarAdds';
 
 /** Adds an event to the phone's calendar, and asks to hear if it changes. */
 export function useEventCalendar(event: LocalEvent) {
-  const follow = useMutation({
-    mutationFn: (id: string) => api.post(`/events/${id}/calendar`),
-    // The calendar works offline, so this waits for the network.
-    networkMode: 'online',
-    retry: retryIfPassing,
-  });
+  const noteAdd = useNoteCalendarAdd(event.id);
   return useCalendarEntry(
     event.id,
     {
@@ -22,6 +15,6 @@ export function useEventCalendar(event: LocalEvent) {
       location: event.address,
       notes: event.description,
     },
-    () => follow.mutate(event.id),
+    noteAdd,
   );
 }

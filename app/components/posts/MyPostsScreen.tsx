@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import type {ScreenProps} from '../../navigation/routes';
 import {SPACE} from '../../styles';
-import {Header, OfflineNotice, Screen, Segmented} from '../../ui';
+import {Header, IconButton, OfflineNotice, Screen, Segmented} from '../../ui';
 import {MyEvents} from '../events/MyEvents';
 import {MyItems} from '../items/MyItems';
 import {MyRequests} from '../wanted/MyRequests';
@@ -14,13 +14,26 @@ const KINDS = [
 
 const LISTS = {item: MyItems, event: MyEvents, request: MyRequests};
 
+const FORMS = {
+  item: 'PostItem',
+  event: 'PostEvent',
+  request: 'PostRequest',
+} as const;
+
 export function MyPostsScreen({route, navigation}: ScreenProps<'MyPosts'>) {
   const kind = route.params?.type ?? 'item';
   const List = LISTS[kind];
+  const add = (
+    <IconButton
+      icon="add"
+      label={`New ${kind}`}
+      onPress={() => navigation.navigate(FORMS[kind])}
+    />
+  );
   return (
     <Screen
       header={
-        <Header title="My posts">
+        <Header title="My posts" trailing={add}>
           <Segmented
             wide
             label="Kind of post"

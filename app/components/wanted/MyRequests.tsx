@@ -15,7 +15,7 @@ export function MyRequests() {
       renderItem={({item: request}) => (
         <OwnRequestCard
           request={request}
-          actions={<SeekerButtons request={request} />}
+          actions={<SeekerButtons key={request.id} request={request} />}
         />
       )}
       empty={

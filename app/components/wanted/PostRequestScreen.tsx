@@ -5,6 +5,7 @@ import {categorySchema} from '../../../contract/posts';
 import {newRequestSchema, type WantedRequest} from '../../../contract/requests';
 import type {ScreenProps} from '../../navigation/routes';
 import {showToast, Text} from '../../ui';
+import {chosen} from '../posts/chosen';
 import {PostDetailLoader} from '../posts/PostDetailLoader';
 import {PostForm} from '../posts/PostForm';
 import {PostPlaceField} from '../posts/PostPlaceField';
@@ -14,8 +15,8 @@ import {CategoryPicker} from './CategoryPicker';
 import {useRequest, useStoreRequest} from './queries';
 
 const formSchema = newRequestSchema.omit({lat: true, lng: true}).extend({
-  category: categorySchema.nullable().pipe(categorySchema),
-  place: placeSchema.nullable().pipe(placeSchema),
+  category: chosen(categorySchema),
+  place: chosen(placeSchema),
 });
 type Values = z.input<typeof formSchema>;
 

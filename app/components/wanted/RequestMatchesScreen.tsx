@@ -65,7 +65,7 @@ function RequestMatches({request}: {request: WantedRequest}) {
           <OfflineNotice consequence="Matches may have changed." />
           <SeekerButtons
             request={request}
-            onDeleted={() => navigation.goBack()}
+            onDeleted={() => navigation.isFocused() && navigation.goBack()}
           />
         </>
       }>

@@ -59,5 +59,3 @@ export async function findFollowers({db}: Work, id: string): Promise<string[]> {
       and not ${blockedBy(sql`user_id`, 'events')}`);
   return followers.map(follower => follower.user_id);
 }
-
-export type EventColumns = EventRow;

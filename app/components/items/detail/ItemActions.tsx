@@ -3,27 +3,21 @@ import {StyleSheet} from 'react-native';
 import type {Item} from '../../../../contract/items';
 import {useOnline} from '../../../services/useOnline';
 import {Button, Inline, OfflineNotice} from '../../../ui';
-import {useOpenThread} from '../../inbox/useOpenThread';
 import {useDirections} from '../../places/useDirections';
+import {MessageButton} from '../../posts/MessageButton';
 import {useMarkTaken} from '../useMarkTaken';
 import {EndingNotice} from './EndingNotice';
 
 function FinderActions({item}: {item: Item}) {
-  const online = useOnline();
-  const {openThread, isOpening} = useOpenThread();
   const showDirections = useDirections();
   return (
     <>
       <OfflineNotice consequence="This may have changed since you saw it." />
       <Inline wrap>
         {item.allow_messages && (
-          <Button
-            label="Message"
-            icon="chatbubble"
-            busy={isOpening}
-            disabled={!online}
+          <MessageButton
+            post={{type: 'item', id: item.id}}
             style={styles.main}
-            onPress={() => openThread({type: 'item', id: item.id})}
           />
         )}
         <Button

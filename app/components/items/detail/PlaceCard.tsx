@@ -1,10 +1,8 @@
-import {StyleSheet, View} from 'react-native';
 import type {ItemDetail} from '../../../../contract/items';
 import {snapToGrid} from '../../../../contract/privacyGrid';
 import {dotted} from '../../../format/words';
-import {RADIUS, SPACE} from '../../../styles';
-import {Card, Text} from '../../../ui';
-import {MiniMap} from '../../places/MiniMap';
+import {Text} from '../../../ui';
+import {MapCard} from '../../posts/MapCard';
 import {LOCATION_TYPES} from '../labels';
 
 function howToGetAddress({status, allow_messages}: ItemDetail) {
@@ -43,32 +41,16 @@ export function PlaceCard({item}: {item: ItemDetail}) {
   // The owner too is shown what everyone else is.
   const approximate = item.location_type === 'home' && !item.address_shared;
   return (
-    <Card style={styles.card}>
-      <MiniMap
-        point={approximate ? snapToGrid(item) : item}
-        approximate={approximate}
-        tone={tone}
-        style={styles.map}
-      />
-      <View style={styles.words}>
-        <Text variant="label" color={tone} selectable>
-          {heading}
-        </Text>
-        <Text variant="detail" color="muted">
-          {note}
-        </Text>
-      </View>
-    </Card>
+    <MapCard
+      point={approximate ? snapToGrid(item) : item}
+      approximate={approximate}
+      tone={tone}>
+      <Text variant="label" color={tone} selectable>
+        {heading}
+      </Text>
+      <Text variant="detail" color="muted">
+        {note}
+      </Text>
+    </MapCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    padding: SPACE.sm,
-  },
-  map: {width: 124, height: 88, borderRadius: RADIUS.field},
-  words: {flex: 1, gap: 2},
-});

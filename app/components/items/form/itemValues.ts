@@ -1,13 +1,10 @@
-import {z} from 'zod';
+import type {z} from 'zod';
 import {newItemSchema, type Item} from '../../../../contract/items';
 import {placeSchema} from '../../../../contract/places';
 import {draftPhotosSchema, fromPosted} from '../../photos/draftPhoto';
+import {chosen} from '../../posts/chosen';
 
 const {category, condition, location_type} = newItemSchema.shape;
-
-/** A field that is null until it has been chosen. */
-const chosen = <Value>(schema: z.ZodType<Value, Value>) =>
-  z.custom<Value | null>().pipe(schema);
 
 /** For a giver who has refused photo access. */
 export const photosOptionalSchema = newItemSchema
