@@ -52,7 +52,11 @@ create table alert_rules (
   far_bounds box
 );
 
-create index alert_rules_by_bounds on alert_rules using gist (bounds) where enabled;
+-- These two hold all that matching reads, so it visits neither table.
+create index alert_rules_by_bounds on alert_rules using gist (bounds)
+  include (user_id, lat, lng, radius_km, categories) where enabled;
+create index subscribers on users (id, pro_expires_at) where pro_expires_at is not null;
+
 create index on alert_rules using gist (far_bounds) where far_bounds is not null;
 
 -- `item_id` has no foreign key, so an alert counts towards the cap after its item has gone.

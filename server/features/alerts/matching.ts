@@ -1,6 +1,6 @@
 import {subDays} from 'date-fns/subDays';
 import {subHours} from 'date-fns/subHours';
-import sql from 'sql-template-tag';
+import sql, {type Sql} from 'sql-template-tag';
 import type {LocationType} from '../../../contract/items';
 import {LIMITS} from '../../../contract/limits';
 import type {Work} from '../../context';
@@ -23,12 +23,13 @@ export function findNewItem({db, now}: Work, id: string) {
 
 /** Selects the users whose rule takes an item, judged by its public point. */
 export function matchingRules(itemId: string, now: Date) {
-  const spot = sql`box(point(public_lng, public_lat))`;
+  const covering = (box: Sql) => sql`
+    select user_id, lat, lng, radius_km, categories from alert_rules
+    where enabled and ${box} @> box(point(item.public_lng, item.public_lat))`;
   return sql`
     select rule.user_id from items item
-    join alert_rules rule on rule.enabled
-      and (rule.bounds @> ${spot} or rule.far_bounds @> ${spot})
-      and item.category = any(rule.categories)
+    join lateral (${covering(sql`bounds`)} union all ${covering(sql`far_bounds`)}) rule
+      on item.category = any(rule.categories)
       and distance_m(rule.lat, rule.lng, public_lat, public_lng) <= rule.radius_km * 1000
     join users on users.id = rule.user_id
     where item.id = ${itemId} and rule.user_id <> item.owner_id
@@ -41,7 +42,9 @@ export async function claimRecipients(tx: Work, itemId: string) {
   const {db, now} = tx;
   // Locked in one order, so that simultaneous posts take turns and can't deadlock.
   const matches = await db.rows<{user_id: string}>(sql`
-    ${matchingRules(itemId, now)} order by rule.user_id for no key update of rule`);
+    select user_id from alert_rules
+    where user_id = any(array(${matchingRules(itemId, now)}))
+    order by user_id for no key update`);
   // A second statement, so that the count sees what the lock's last holder added.
   const claimed = await db.rows<{user_id: string}>(sql`
     insert into sent_alerts (user_id, item_id, sent_at)
