@@ -2,10 +2,12 @@ import {addHours} from 'date-fns/addHours';
 import {startOfHour} from 'date-fns/startOfHour';
 import type {Call} from '../../server/context';
 import {addComment} from '../../server/features/comments/service';
+import {cancelEvent} from '../../server/features/events/hosting';
 import {
   reportGone,
   reportStillThere,
 } from '../../server/features/items/freshness';
+import {deleteItem} from '../../server/features/items/life';
 import {reserve} from '../../server/features/reservations/service';
 import {shareAddress} from '../../server/features/threads/addresses';
 import {sendMessage} from '../../server/features/threads/messages';
@@ -41,6 +43,10 @@ export const commentsOnEvent = verb((call, id, body: string) =>
 export const seesIt = verb(reportStillThere);
 
 export const findsItGone = verb(reportGone);
+
+export const deletes = verb(deleteItem);
+
+export const cancels = verb(cancelEvent);
 
 export const reads = verb(readThread);
 

@@ -10,6 +10,7 @@ import {recordNotification} from '../../server/features/billing/service';
 import {saveFilter} from '../../server/features/savedFilters/service';
 import {deleteSession} from '../../server/features/sessions/queries';
 import {authenticate, signIn} from '../../server/features/sessions/service';
+import {upsertUser} from '../../server/features/users/queries';
 import {changeProfile} from '../../server/features/users/service';
 import type {DevServer} from '../server/startDevServer';
 import {sell} from '../server/store/ledger';
@@ -69,20 +70,26 @@ async function setUpProfile(call: Call, name: NeighbourName) {
   }
 }
 
+async function join(server: DevServer, work: Work, name: NeighbourName) {
+  const {provider, subject} = neighbourNamed(name);
+  const credentials = await server.identityProvider.credentialsFor(
+    provider,
+    subject,
+  );
+  const onJoining = {...work, now: subMonths(work.now, 10)};
+  await upsertUser(onJoining, provider, {subject});
+  const {token, user} = await signIn(work, provider, credentials);
+  const viewer = {...(await authenticate(work, token))};
+  await deleteSession(work.db, viewer.sessionId);
+  return {user, viewer};
+}
+
 async function moveIn(
   server: DevServer,
   work: Work,
   name: NeighbourName,
 ): Promise<Viewer> {
-  const {provider, subject} = neighbourNamed(name);
-  const onJoining = {...work, now: subMonths(work.now, 10)};
-  const credentials = await server.identityProvider.credentialsFor(
-    provider,
-    subject,
-  );
-  const {token, user} = await signIn(onJoining, provider, credentials);
-  const viewer = {...(await authenticate(onJoining, token))};
-  await deleteSession(work.db, viewer.sessionId);
+  const {user, viewer} = await join(server, work, name);
 
   const isPro = viewer.proExpiresAt && viewer.proExpiresAt > work.now;
   if (name === SUBSCRIBER && !isPro) {

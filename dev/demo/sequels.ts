@@ -1,6 +1,8 @@
 import {
+  cancels,
   comments,
   commentsOnEvent,
+  deletes,
   findsItGone,
   reads,
   reserves,
@@ -17,6 +19,8 @@ export const SEQUELS: Record<string, Sequel> = {
   'Cactus in a clay pot': {beats: [seesIt('Leo', 50)]},
   'Mantel clock': {beats: [findsItGone('Grace', 180), findsItGone('Mei', 40)]},
   'Broom and bucket': {beats: [findsItGone('Omar', 95)]},
+  'Wind-up alarm clock': {beats: [deletes('Maya', 2000)]},
+  'Quillet St clear-out': {beats: [cancels('Maya', 900)]},
   'Box of paperbacks': {
     beats: [
       comments('Tom', 190, 'Is there any science fiction in there?'),

@@ -26,7 +26,7 @@ interface BillingOptions {
   isReachable?(): boolean;
 }
 
-export interface StandInBilling extends Billing {
+interface StandInBilling extends Billing {
   /** Completes the purchases that wait on Ask to Buy. */
   approvePending(): Promise<void>;
 }

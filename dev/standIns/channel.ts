@@ -1,6 +1,6 @@
 import type {Subscribe} from '../../app/services/ports/subscription';
 
-export interface Channel<Value> {
+interface Channel<Value> {
   subscribe: Subscribe<Value>;
   emit(value: Value): void;
 }

@@ -15,7 +15,7 @@ interface PushOptions {
   clear(): Promise<void>;
 }
 
-export interface StandInPush extends Push, Synced {
+interface StandInPush extends Push, Synced {
   /** Acts as a tap on a notification. */
   open(target: PushTarget): void;
 }

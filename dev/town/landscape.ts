@@ -2,7 +2,7 @@ import {range} from 'es-toolkit';
 import type {Spot} from './plan';
 
 /** A rounded piece of land or water, with a wandering edge. */
-export interface Patch {
+interface Patch {
   name: string;
   kind: 'bush' | 'water';
   centre: Spot;

@@ -2,7 +2,7 @@ import {Suspense, use} from 'react';
 import type {MapViewProps} from '../../../app/services/ports/maps';
 import {CameraContext, cameraFor, type Size} from './camera';
 import {photographMap} from './photographer';
-import {useRegionReport} from './useRegionReport';
+import {useStillRegion} from './useStillRegion';
 
 function Photograph({url}: {url: Promise<string>}) {
   return <img className="map-layer" src={use(url)} alt="" />;
@@ -10,7 +10,7 @@ function Photograph({url}: {url: Promise<string>}) {
 
 export function StillMap(props: MapViewProps & {size: Size}) {
   const {appearance, children, size} = props;
-  const camera = cameraFor(useRegionReport(props, size), size);
+  const camera = cameraFor(useStillRegion(props, size), size);
   return (
     <div className="map-layer still-map">
       <Suspense fallback={<div data-map-drawing />}>

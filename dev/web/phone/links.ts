@@ -4,7 +4,7 @@ import type {Sheets} from '../../standIns/sheets';
 import {SETTINGS_URL} from './describeOpenedUrl';
 import type {PhoneStore} from './state';
 
-export interface StandInLinks extends Links {
+interface StandInLinks extends Links {
   /** Acts as a tap on a link to Kerbfind in another app. */
   receive(url: string): void;
 }

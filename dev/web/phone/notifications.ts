@@ -5,8 +5,6 @@ import {createStandInPush} from '../../standIns/push';
 import type {RequestPermission} from './permissions';
 import type {PhoneStore} from './state';
 
-export type NotificationCentre = ReturnType<typeof createNotificationCentre>;
-
 export function createNotificationCentre(
   serverUrl: string,
   store: PhoneStore,

@@ -8,15 +8,12 @@ const isExempt = (rule, node) =>
   rule === 'target-size' && JSON.stringify(node).includes('map-marker');
 
 /** Fails on any breach of WCAG 2.2 AA that axe finds in what is on screen. */
-export async function expectAccessible(
-  page,
-  {within = 'html', except = []} = {},
-) {
+export async function expectAccessible(page, {within = 'html'} = {}) {
   const {violations} = await new AxeBuilder({page})
     .include(within)
     .withTags(WCAG_AA)
     // A phone scrolls by touch, and VoiceOver scrolls for itself.
-    .disableRules(['scrollable-region-focusable', ...except])
+    .disableRules(['scrollable-region-focusable'])
     // Every frame is of one origin, so axe needs no page of its own to join results.
     .setLegacyMode()
     .analyze();

@@ -22,7 +22,6 @@ export async function openPhoneOn(browser, serverUrl, options = {}) {
     timeZone = TOWN_TIME_ZONE,
     size = 'regular',
     colorScheme = 'light',
-    scale = 1,
     permissions,
     ...rest
   } = options;
@@ -36,7 +35,6 @@ export async function openPhoneOn(browser, serverUrl, options = {}) {
   };
   const context = await browser.newContext({
     viewport: SIZES[size],
-    deviceScaleFactor: scale,
     colorScheme,
     locale: 'en-AU',
     timezoneId: timeZone,

@@ -3,7 +3,7 @@ import type {MapRegion, MapViewProps} from '../../../app/services/ports/maps';
 import {cameraFor, regionOf, type Size} from './camera';
 
 /** The region that a still map was last told to show. It reports what that makes visible. */
-export function useRegionReport(props: MapViewProps, size: Size): MapRegion {
+export function useStillRegion(props: MapViewProps, size: Size): MapRegion {
   const [region, setRegion] = useState(props.initialRegion);
   useImperativeHandle(props.ref, () => ({moveTo: to => setRegion(to)}), []);
 
