@@ -44,7 +44,7 @@ export function toTransaction(
     buyerId: fields.appAccountToken,
     purchasedAt: fields.purchaseDate,
     expiresAt: fields.expiresDate,
-    revoked: Boolean(payload.revocationDate ?? payload.isUpgraded),
+    revoked: Boolean(payload.revocationDate),
     signedAt: fields.signedDate,
   };
 }

@@ -4,10 +4,7 @@ create type plan as enum ('monthly', 'yearly');
 -- the account is deleted, and stay so that a refunded purchase can't be replayed.
 create table subscriptions (
   id text primary key,
-  holder_id uuid references users on delete set null,
-  auto_renews boolean not null default true,
-  grace_until timestamptz,
-  renewal_signed_at timestamptz not null default '-infinity'
+  holder_id uuid references users on delete set null
 );
 
 create index on subscriptions (holder_id);
@@ -19,7 +16,11 @@ create table store_transactions (
   purchased_at timestamptz not null,
   expires_at timestamptz not null,
   revoked boolean not null,
-  signed_at timestamptz not null
+  signed_at timestamptz not null,
+  -- What happens when this period ends, which the store signs separately.
+  auto_renews boolean not null default true,
+  grace_until timestamptz,
+  renewal_signed_at timestamptz not null default '-infinity'
 );
 
 create index on store_transactions (subscription_id, purchased_at);

@@ -8,9 +8,10 @@ export interface StoreTransaction {
   plan: Plan;
   /** The account that was signed in for the purchase. It may since have been deleted. */
   buyerId: string | null;
+  /** When the period starts. A renewal is charged and signed up to a day before. */
   purchasedAt: Date;
   expiresAt: Date;
-  /** Refunded, or replaced by another plan. */
+  /** Refunded, or no longer shared by the family. */
   revoked: boolean;
   signedAt: Date;
 }

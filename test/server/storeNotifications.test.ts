@@ -51,6 +51,15 @@ const STORIES = [
     ],
   },
   {
+    name: 'auto-renew turned off between a charge and the start of its period',
+    state: 'ending',
+    until: 25,
+    tell: (_first, second) => [
+      news('DID_RENEW', -5.5, second),
+      news('DID_CHANGE_RENEWAL_STATUS', -5.25, second, NOT_RENEWING),
+    ],
+  },
+  {
     name: 'an expiry',
     state: 'lapsed',
     until: -5,
@@ -87,6 +96,24 @@ const STORIES = [
     tell: (_first, second) => [
       news('DID_RENEW', -5, second),
       news('REFUND', -2, refunded(second)),
+    ],
+  },
+  {
+    name: 'a refund of a payment recovered in grace',
+    state: 'lapsed',
+    until: -5,
+    tell: (first, second) => [
+      news('DID_FAIL_TO_RENEW', -5, first, graceUntil(11)),
+      news('REFUND', -2, refunded(second), graceUntil(11)),
+    ],
+  },
+  {
+    name: 'a refund of the plan that replaced another',
+    state: 'lapsed',
+    until: -3,
+    tell: (_first, second) => [
+      news('DID_RENEW', -5, second),
+      news('REFUND', -2, refunded(nextPeriod(second, {purchaseDate: day(-3)}))),
     ],
   },
   {

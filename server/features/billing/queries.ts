@@ -34,13 +34,13 @@ export async function saveTransaction(db: Database, period: StoreTransaction) {
 
 export async function saveRenewal(
   db: Database,
-  subscriptionId: string,
+  periodId: string,
   {autoRenews, graceUntil, signedAt}: StoreRenewal,
 ) {
   await db.run(sql`
-    update subscriptions
+    update store_transactions
     set auto_renews = ${autoRenews}, grace_until = ${graceUntil}, renewal_signed_at = ${signedAt}
-    where id = ${subscriptionId} and renewal_signed_at <= ${signedAt}`);
+    where id = ${periodId} and renewal_signed_at <= ${signedAt}`);
 }
 
 export async function isLatestPurchase(db: Database, period: StoreTransaction) {
@@ -68,13 +68,18 @@ export async function setHolder(db: Database, id: string, holderId?: string) {
   );
 }
 
-// The unrevoked period that reaches furthest. Renewal details that were signed
-// before it was bought speak of an earlier period, so it is taken to renew.
+// The unrevoked period that reaches furthest. Each gives way to the next, so that
+// a refund of the next revives neither a grace period nor a plan that was replaced.
 const entitlementOf = (userId: string) => sql`
-  select plan, auto_renews or renewal_signed_at < purchased_at as auto_renews,
-    expires_at as paid_until, greatest(expires_at, grace_until) as pro_until
-  from subscriptions join store_transactions on subscription_id = subscriptions.id
-  where holder_id = ${userId} and not revoked
+  select plan, auto_renews, paid_until, pro_until from (
+    select plan, auto_renews, revoked, expires_at as paid_until,
+      least(
+        greatest(expires_at, grace_until),
+        lead(purchased_at) over (partition by subscription_id order by purchased_at, expires_at)
+      ) as pro_until
+    from subscriptions join store_transactions on subscription_id = subscriptions.id
+    where holder_id = ${userId}) periods
+  where not revoked
   order by pro_until desc, paid_until desc limit 1`;
 
 export function findEntitlement(db: Database, userId: string) {

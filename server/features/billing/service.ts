@@ -29,7 +29,7 @@ function record(
     const {holder_id} = await lockSubscription(db, subscriptionId);
     await saveTransaction(db, transaction);
     if (renewal) {
-      await saveRenewal(db, subscriptionId, renewal);
+      await saveRenewal(db, transaction.id, renewal);
     }
 
     const inLine = (await isLatestPurchase(db, transaction))
