@@ -10,10 +10,11 @@ import type {ItemListQuery, ItemPage} from '../../../contract/nearby';
 import type {Call} from '../../context';
 import {readCursor, toPage} from '../../db/paging';
 import {chordBetween, toVector, type Listing} from './listing';
-import {runSearch, withItems, type TileResults} from './search';
+import type {Matches} from './matcher';
+import {runSearch, withItems} from './search';
 
-/** A list that runs outwards looks this far past its last page, then twice as far, and so on. */
-const FIRST_STEP_KM = 1;
+/** A list that runs outwards looks this far past its last page, then four times as far, and so on. */
+const FIRST_STEP_KM = 0.5;
 
 /** A place in a list: by rank, lowest first, and then by id. */
 interface Position {
@@ -48,9 +49,9 @@ function follows(rank: number, id: string, other: Position) {
 }
 
 /** One more than a page, in order, without sorting all the rest. */
-function firstAfter(start: Position, byTile: TileResults[], rankOf: Ranking) {
+function firstAfter(start: Position, {whole, loose}: Matches, rankOf: Ranking) {
   const first: (Position & {listing: Listing})[] = [];
-  for (const {listings} of byTile) {
+  for (const listings of [loose, ...whole.map(quad => quad.listings)]) {
     for (const listing of listings) {
       const {id} = listing;
       const rank = rankOf(listing);
@@ -73,10 +74,10 @@ async function findPage(call: Call, query: ItemListQuery) {
   const passedKm = runsOutwards
     ? (Math.max(0, start.rank) * EARTH_RADIUS_M) / 1000
     : query.radius_km;
-  for (let stepKm = FIRST_STEP_KM; ; stepKm *= 2) {
+  for (let stepKm = FIRST_STEP_KM; ; stepKm *= 4) {
     const radius_km = Math.min(query.radius_km, passedKm + stepKm);
-    const {byTile, revision} = await runSearch(call, {...query, radius_km});
-    const first = firstAfter(start, byTile, rankOf);
+    const {matches, revision} = await runSearch(call, {...query, radius_km});
+    const first = firstAfter(start, matches, rankOf);
     if (first.length > LIMITS.pageSize || radius_km === query.radius_km) {
       const page = toPage(first, ({rank, id}) => ({
         sort: query.sort,
@@ -94,6 +95,10 @@ export async function listItems(
 ): Promise<ItemPage> {
   const {rows, next_cursor, revision} = await findPage(call, query);
   const listings = rows.map(({listing}) => listing);
-  const found = await withItems(call, listings, originOf(query));
-  return {items: found.map(({item}) => item), next_cursor, revision};
+  const origin = originOf(query);
+  const items = (await withItems(call, listings)).map(({item}) => ({
+    ...item,
+    distance_m: Math.round(distanceMetres(origin, item)),
+  }));
+  return {items, next_cursor, revision};
 }

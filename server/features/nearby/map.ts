@@ -11,8 +11,8 @@ import {
 import type {ItemMap, ItemSearch} from '../../../contract/nearby';
 import type {Call} from '../../context';
 import {placementOf, type Listing} from './listing';
-import {runSearch, withItems, type TileResults} from './search';
-import {TILE_LEVEL} from './tileCache';
+import type {Matches} from './matcher';
+import {runSearch, withItems} from './search';
 
 /** Cells of about 5 m. */
 const FINEST_LEVEL = 22;
@@ -30,17 +30,25 @@ function levelFor(area: Bounds[]): number {
   return level;
 }
 
-function toMarkers(byTile: TileResults[], level: number): Markers<Listing> {
-  if (sumBy(byTile, ({listings}) => listings.length) <= MOST_MARKERS) {
-    return {pins: byTile.flatMap(({listings}) => listings), clusters: []};
+function toMarkers({whole, loose}: Matches, level: number): Markers<Listing> {
+  const total = loose.length + sumBy(whole, quad => quad.listings.length);
+  if (total <= MOST_MARKERS) {
+    return {
+      pins: [...loose, ...whole.flatMap(quad => quad.listings)],
+      clusters: [],
+    };
   }
   const clusterer = new Clusterer<Listing>(level);
-  for (const {tile, listings} of byTile) {
-    const isWholeTile = listings === tile.listings && listings.length > 1;
-    if (isWholeTile && level <= TILE_LEVEL) {
-      clusterer.addMany(tile.mean, listings.length);
+  loose.forEach(listing => clusterer.addOne(listing));
+  const uncounted = [...whole];
+  for (const quad of uncounted) {
+    const isInOneCell = quad.level >= level;
+    if (isInOneCell && quad.listings.length > 1) {
+      clusterer.addMany(quad.mean, quad.listings.length);
+    } else if (quad.parts) {
+      uncounted.push(...quad.parts);
     } else {
-      listings.forEach(listing => clusterer.addOne(listing));
+      quad.listings.forEach(listing => clusterer.addOne(listing));
     }
   }
   return clusterer.markers();
@@ -50,9 +58,9 @@ export async function mapItems(
   call: Call,
   search: ItemSearch,
 ): Promise<ItemMap> {
-  const {area, byTile, revision} = await runSearch(call, search);
+  const {area, matches, revision} = await runSearch(call, search);
   const level = levelFor(area);
-  const {pins: singles, clusters} = toMarkers(byTile, level);
+  const {pins: singles, clusters} = toMarkers(matches, level);
   const newestFirst = orderBy(singles, ['createdAt', 'id'], ['desc', 'asc']);
   const found = await withItems(call, newestFirst);
   const pins = found.map(({item, listing}) =>

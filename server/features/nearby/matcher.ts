@@ -1,25 +1,30 @@
+import {millisecondsInHour} from 'date-fns/constants';
+import {escapeRegExp} from 'es-toolkit';
 import {contains} from '../../../contract/bounds';
 import {EARTH_RADIUS_M} from '../../../contract/geo';
 import type {ItemSearch} from '../../../contract/nearby';
 import {searchTerms} from '../../../contract/searchWords';
-import {millisecondsInHour} from 'date-fns/constants';
 import type {Call, Viewer} from '../../context';
 import {hasBlocked} from '../posts/visibility';
 import {chordBetween, toVector, type Listing, type Vector} from './listing';
-import type {TileSummary} from './tile';
+import type {Quad} from './quad';
+
+/** Quads of which every listing matches, and the other listings that do. */
+export interface Matches {
+  whole: Quad[];
+  loose: Listing[];
+}
 
 type Filter = (listing: Listing, now: number) => boolean;
 
 function keywordFilter(keywords: string): Filter {
-  const terms = searchTerms(keywords).map(({prefix, singular}) => ({
-    beginning: `'${prefix}`,
-    whole: `'${singular}'`,
-  }));
+  // Each stored word is in quotes: so a beginning, or the whole of a singular.
+  const patterns = searchTerms(keywords).map(
+    ({prefix, singular}) =>
+      new RegExp(`'(?:${escapeRegExp(prefix)}|${escapeRegExp(singular)}')`),
+  );
   return ({words}) =>
-    terms.length > 0 &&
-    terms.every(
-      term => words.includes(term.beginning) || words.includes(term.whole),
-    );
+    patterns.length > 0 && patterns.every(pattern => pattern.test(words));
 }
 
 /** One test for each filter that the search sets. */
@@ -61,23 +66,31 @@ export class Matcher {
     );
   }
 
-  /** A tile's results. Where that is plainly all of it, they are `tile.listings` itself. */
-  resultsIn(tile: TileSummary, {viewer, now}: Call): readonly Listing[] {
+  findIn(quads: readonly Quad[], {viewer, now}: Call): Matches {
     const time = now.getTime();
-    const chord = chordBetween(this.centre, tile.centre);
-    if (chord - tile.reach > this.reach) {
-      return [];
+    const isUnfiltered =
+      this.filters.length === 0 && viewer.blockedPersonas.size === 0;
+    const found: Matches = {whole: [], loose: []};
+    const unread = [...quads];
+    for (const quad of unread) {
+      const chord = chordBetween(this.centre, quad.centre);
+      if (chord - quad.reach > this.reach) {
+        continue;
+      }
+      const isInside = chord + quad.reach < this.reach;
+      if (isInside && isUnfiltered && quad.firstExpiry > time) {
+        found.whole.push(quad);
+      } else if (!isInside && quad.parts) {
+        unread.push(...quad.parts);
+      } else {
+        for (const listing of quad.listings) {
+          if (this.matches(listing, viewer, time) && listing.expiresAt > time) {
+            found.loose.push(listing);
+          }
+        }
+      }
     }
-    const takesAll =
-      chord + tile.reach < this.reach &&
-      tile.firstExpiry > time &&
-      this.filters.length === 0 &&
-      viewer.blockedPersonas.size === 0;
-    return takesAll
-      ? tile.listings
-      : tile.listings.filter(
-          each => each.expiresAt > time && this.matches(each, viewer, time),
-        );
+    return found;
   }
 
   private passesFilters(listing: Listing, now: number) {

@@ -1,34 +1,12 @@
-import {meanBy} from 'es-toolkit';
-import type {Point} from '../../../contract/geo';
-import {chordBetween, toVector, type Listing, type Vector} from './listing';
+import type {Listing} from './listing';
+import {Quad} from './quad';
 
-// Measured on Node's heap.
+/** Tiles are about 2.4 km across. */
+export const TILE_LEVEL = 13;
+
+// Roughly what they take on the heap.
 const TILE_BYTES = 800;
-const LISTING_BYTES = 500;
-
-/** Lets a search take or leave a whole tile without reading its listings. */
-export interface TileSummary {
-  listings: readonly Listing[];
-  mean: Point;
-  centre: Vector;
-  /** The chord from the centre to the furthest listing. */
-  reach: number;
-  firstExpiry: number;
-}
-
-function summarise(listings: Listing[]): TileSummary {
-  const mean = {
-    lat: meanBy(listings, listing => listing.lat),
-    lng: meanBy(listings, listing => listing.lng),
-  };
-  const centre = toVector(mean);
-  let [reach, firstExpiry] = [0, Infinity];
-  for (const listing of listings) {
-    reach = Math.max(reach, chordBetween(centre, listing));
-    firstExpiry = Math.min(firstExpiry, listing.expiresAt);
-  }
-  return {listings, mean, centre, reach, firstExpiry};
-}
+const LISTING_BYTES = 600;
 
 const bytesOf = (listing: Listing | undefined) =>
   listing ? LISTING_BYTES + listing.words.length : 0;
@@ -42,16 +20,19 @@ export class Tile {
   private readonly listings = new Map<string, Listing>();
   /** Items that changed during the read. The feed knows these better than the read does. */
   private overtaken?: Set<string> = new Set();
-  private cachedSummary?: TileSummary;
+  private cachedQuad?: Quad;
 
-  get summary(): TileSummary {
-    return (this.cachedSummary ??= summarise([...this.listings.values()]));
+  get quad(): Quad {
+    return (this.cachedQuad ??= new Quad(
+      [...this.listings.values()],
+      TILE_LEVEL,
+    ));
   }
 
   /** Without a listing, this removes the item. */
   update(id: string, listing?: Listing): void {
     this.overtaken?.add(id);
-    this.cachedSummary = undefined;
+    this.cachedQuad = undefined;
     this.bytes += bytesOf(listing) - bytesOf(this.listings.get(id));
     if (listing) {
       this.listings.set(id, listing);

@@ -6,17 +6,16 @@ import type {Context} from '../../context';
 import {perProcess} from '../../realtime/perProcess';
 import {toListing, type Listing, type ListingRow} from './listing';
 import {findListings} from './queries';
-import {Tile, type TileSummary} from './tile';
+import type {Quad} from './quad';
+import {Tile, TILE_LEVEL} from './tile';
 
-/** Tiles are about 2.4 km across. */
-export const TILE_LEVEL = 13;
-const MOST_BYTES = 96 * 1024 * 1024;
+const MOST_BYTES = 64 * 1024 * 1024;
 
 const grid = new MapGrid(TILE_LEVEL);
 
 /** The listed items of an area, holding exactly the changes up to `revision`. */
-export interface Snapshot {
-  tiles: TileSummary[];
+interface Snapshot {
+  quads: Quad[];
   revision: number;
 }
 
@@ -55,7 +54,7 @@ class TileCache {
     }
     await Promise.all(new Set(tiles.map(tile => tile.loading)));
     return {
-      tiles: tiles.map(tile => tile.summary),
+      quads: tiles.map(tile => tile.quad),
       revision: this.context.changes.revision,
     };
   }

@@ -63,10 +63,13 @@ export async function authenticate(work: Work, token = ''): Promise<Viewer> {
     throw noSession();
   }
   const viewer = toViewer(session);
-  if (session.last_used_at < recently) {
+  const isDue = session.last_used_at < recently;
+  keep(tokenHash, {
+    viewer,
+    lastUsedAt: isDue ? work.now : session.last_used_at,
+  });
+  if (isDue) {
     await touchSession(work, session.id);
-  } else {
-    keep(tokenHash, {viewer, lastUsedAt: session.last_used_at});
   }
   return viewer;
 }
