@@ -6,6 +6,7 @@ import {QUERY_CACHE_KEY} from '../services/storage/queryCache';
 import {UserStore} from '../services/storage/UserStore';
 import type {Thunk} from '../store';
 import {sessionEnded, sessionStarted} from '../store/session';
+import {showToast} from '../ui';
 import {meQuery} from './me';
 
 export const restoreSession: Thunk = async (
@@ -33,8 +34,7 @@ export function signIn(provider: AuthProvider): Thunk {
   };
 }
 
-/** Returns to Sign in. Drafts stay, for when the same user signs in again. */
-export const dropSession: Thunk = async (
+const forgetSession: Thunk = async (
   dispatch,
   _getState,
   {services, queryClient},
@@ -47,6 +47,14 @@ export const dropSession: Thunk = async (
   ]);
 };
 
+/** For when the server has ended the session. Drafts stay, for when the same user signs in again. */
+export const dropSession: Thunk = async (dispatch, getState) => {
+  if (getState().session.token) {
+    showToast('You’ve been signed out. Sign in again to carry on.', 'error');
+    await dispatch(forgetSession);
+  }
+};
+
 /** Ends the session on the server first, or this phone would go on getting its pushes. */
 function leave(
   tellServer: () => Promise<void>,
@@ -55,7 +63,7 @@ function leave(
 ): Thunk {
   return async (dispatch, _getState, {services}) => {
     await tellServer();
-    await dispatch(dropSession);
+    await dispatch(forgetSession);
     await Promise.allSettled([
       UserStore.eraseAll(services.storage),
       services.photoFiles.clear(),

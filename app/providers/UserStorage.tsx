@@ -1,4 +1,6 @@
 import {useEffect, useState, type ReactNode} from 'react';
+import {useErrorBoundary} from 'react-error-boundary';
+import {Splash} from '../auth/Splash';
 import {UserStoreProvider} from '../services/storage/hooks';
 import {UserStore} from '../services/storage/UserStore';
 import {useServices} from '../services/useServices';
@@ -19,12 +21,15 @@ export function UserStorage({
   children: ReactNode;
 }) {
   const {storage} = useServices();
+  const {showBoundary} = useErrorBoundary();
   const [store, setStore] = useState<UserStore>();
   useEffect(() => {
-    void UserStore.load(storage, userId, warn).then(setStore);
-  }, [storage, userId]);
+    void UserStore.load(storage, userId, warn).then(setStore, showBoundary);
+  }, [storage, userId, showBoundary]);
   useEffect(() => store?.open(), [store]);
-  return (
-    store && <UserStoreProvider value={store}>{children}</UserStoreProvider>
+  return store ? (
+    <UserStoreProvider value={store}>{children}</UserStoreProvider>
+  ) : (
+    <Splash />
   );
 }
