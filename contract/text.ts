@@ -45,7 +45,7 @@ export function typedText(noun: string, {min, max}: LengthLimit) {
   return z
     .string({
       error: issue =>
-        issue.input == null ? missing : `The ${noun} must be text.`,
+        issue.input == null && min > 0 ? missing : `The ${noun} must be text.`,
     })
     .trim()
     .superRefine((value, context) => {

@@ -1,7 +1,7 @@
 import {expect, it} from 'vitest';
 import {displayNameSchema} from '../../contract/account';
 import {TEXT_LIMITS} from '../../contract/limits';
-import {titleSchema} from '../../contract/posts';
+import {descriptionSchema, titleSchema} from '../../contract/posts';
 import {searchWords} from '../../contract/searchWords';
 import {typedText} from '../../contract/text';
 
@@ -22,6 +22,12 @@ it.each([
   ['half \ud83d', 'The title has a character that can’t be saved.'],
 ])('refuses the title %j', (title, message) => {
   expect(titleSchema.safeParse(title).error?.issues).toMatchObject([{message}]);
+});
+
+it('never asks for text that is optional', () => {
+  expect(descriptionSchema.safeParse(null).error?.issues).toMatchObject([
+    {message: 'The description must be text.'},
+  ]);
 });
 
 it('reduces text to plain words and their singulars', () => {

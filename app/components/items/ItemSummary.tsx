@@ -26,9 +26,17 @@ export function ItemSummary({item, variant}: Props) {
         size={100}
       />
       <View style={styles.words}>
-        <Text variant="heading" numberOfLines={variant === 'map' ? 1 : 2}>
-          {item.title}
-        </Text>
+        <Inline gap={0}>
+          <Text
+            variant="heading"
+            numberOfLines={variant === 'map' ? 1 : 2}
+            style={styles.title}>
+            {item.title}
+          </Text>
+          {variant === 'map' && (
+            <Icon name="chevron-forward" size={18} color="muted" />
+          )}
+        </Inline>
         <ItemBadges item={item} now={now} alwaysTimeLeft={variant === 'own'} />
         <Text variant="detail" color="muted">
           {distanceAndAge(item, now)}
@@ -43,13 +51,11 @@ export function ItemSummary({item, variant}: Props) {
           }
         />
       </View>
-      {variant === 'map' && (
-        <Icon name="chevron-forward" size={18} color="muted" />
-      )}
     </Inline>
   );
 }
 
 const styles = StyleSheet.create({
   words: {flex: 1, gap: SPACE.xs},
+  title: {flex: 1},
 });
