@@ -1,3 +1,4 @@
+import {EventEmitter, once} from 'node:events';
 import {freshSpot} from '../support/fixtures';
 import {expect, test} from './support/fixtures';
 import {
@@ -116,15 +117,19 @@ test('Acceptance check 11: Offline', async ({neighbourhood, openPhone}) => {
   expect(photoCount).toBe(0);
 });
 
-test('an upload that fails twice, and an answer that is lost, post once', async ({
+test('an upload that fails twice, and an answer that is lost, post once though the form is closed meanwhile', async ({
   neighbourhood,
   openPhone,
 }) => {
   const maya = await neighbourhood.signUp('Maya');
   const phone = await openPhone({user: maya, at: freshSpot()});
   const tries = {uploads: 0, posts: 0};
+  const signal = new EventEmitter();
+  const signalBack = once(signal, 'back');
   await phone.route('**/photos', route =>
-    ++tries.uploads <= 2 ? route.abort() : route.continue(),
+    ++tries.uploads <= 2
+      ? route.abort()
+      : signalBack.then(() => route.continue()),
   );
   await phone.route('**/items', async route => {
     const response = await route.fetch();
@@ -135,6 +140,11 @@ test('an upload that fails twice, and an answer that is lost, post once', async 
   await addPhotos(phone, 1);
   await describeItem(phone, 'Enamel teapot');
   await button(phone, 'Post it free').click();
+  await button(phone, 'Close').click();
+  await expect(phone.getByLabel('Title')).toBeHidden();
+  await startPosting(phone);
+  await expect(shown(phone, /It’s on its way/)).toBeVisible();
+  signal.emit('back');
   await expect(shown(phone, 'It’s on the map.')).toBeVisible();
 
   expect(tries).toEqual({uploads: 3, posts: 2});

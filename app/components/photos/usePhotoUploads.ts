@@ -1,5 +1,10 @@
-import {queryOptions, useQueryClient} from '@tanstack/react-query';
-import {omit} from 'es-toolkit';
+import {
+  QueryObserver,
+  queryOptions,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {noop, omit} from 'es-toolkit';
+import pLimit from 'p-limit';
 import {z} from 'zod';
 import {newIdempotencyKey} from '../../services/api/client';
 import {ApiError, hasCode} from '../../services/api/errors';
@@ -15,6 +20,9 @@ const receiptSchema = z.object({
   photoId: z.string().optional(),
 });
 const receiptOf = (file: string) => `upload/${file}`;
+
+/** On a weak signal, six at once would all be half sent when it drops. */
+const inTurn = pLimit(2);
 
 /** How much of each file has been sent, from 0 to 1. */
 export const uploadProgress = createCell<Record<string, number>>({});
@@ -33,7 +41,7 @@ export function usePhotoUploads() {
       );
     }
     store.write(receiptOf(file), {key});
-    const {id} = await uploadPhoto(photoFiles, file, {
+    const {id} = await inTurn(uploadPhoto, photoFiles, file, {
       idempotencyKey: key,
       signal,
       onProgress: sent =>
@@ -66,6 +74,13 @@ export function usePhotoUploads() {
       networkMode: 'always',
     });
 
+  function idOf(file: string) {
+    const query = queryOf(file);
+    // A query is cancelled when nothing watches it, and the form may be closed.
+    const unwatch = new QueryObserver(queryClient, query).subscribe(noop);
+    return queryClient.fetchQuery(query).finally(unwatch);
+  }
+
   function dropReceipt(file: string) {
     store.write(receiptOf(file), undefined);
     uploadProgress.set(omit(uploadProgress.get(), [file]));
@@ -77,11 +92,7 @@ export function usePhotoUploads() {
     /** Waits for the uploads under way, and tries the failed ones again. */
     idsOf: (photos: DraftPhoto[]) =>
       Promise.all(
-        photos.map(photo =>
-          'file' in photo
-            ? queryClient.fetchQuery(queryOf(photo.file))
-            : photo.id,
-        ),
+        photos.map(photo => ('file' in photo ? idOf(photo.file) : photo.id)),
       ),
 
     startAgain(photos: DraftPhoto[]) {

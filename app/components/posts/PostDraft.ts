@@ -1,29 +1,21 @@
-import {isEqual, union} from 'es-toolkit';
+import {isEqual} from 'es-toolkit';
 import {z} from 'zod';
 import {newIdempotencyKey} from '../../services/api/client';
 import type {UserStore} from '../../services/storage/UserStore';
 
 const draftSchema = z.object({
   values: z.record(z.string(), z.unknown()),
-  key: z.string(),
-  /** Each body that was sent with the key. Any of them may have got through. */
-  sent: z.array(z.string()),
+  /** Made for the first try, and sent with every one. */
+  key: z.string().optional(),
 });
 
 type Stored = z.output<typeof draftSchema>;
 type Values = Stored['values'];
 
-const afresh = (values: Values): Stored => ({
-  values,
-  key: newIdempotencyKey(),
-  sent: [],
-});
-
 /** An unsent post on this phone, with the key that stops it being posted twice. */
 export class PostDraft {
   /** What an earlier visit left. */
   readonly restored?: Values;
-  private state: Stored;
   private finished = false;
 
   constructor(
@@ -31,32 +23,28 @@ export class PostDraft {
     private readonly name: string,
     private readonly initial: Values,
   ) {
-    const stored = store.read(name, draftSchema);
-    this.restored = stored?.values;
-    this.state = stored ?? afresh(initial);
+    this.restored = this.stored?.values;
+  }
+
+  /** Whether the server may already hold it. */
+  get tried(): boolean {
+    return this.stored?.key !== undefined;
   }
 
   save(values: Values): void {
-    this.keep({...this.state, values});
+    this.change({values});
   }
 
-  /** Call it before each try. `earlier` is what the server may already hold. */
-  noteTry(body: object): {
-    key: string;
-    earlier: 'nothing' | 'same' | 'different';
-  } {
-    const {key, sent} = this.state;
-    const json = JSON.stringify(body);
-    this.keep({...this.state, sent: union(sent, [json])});
-    if (sent.length === 0) {
-      return {key, earlier: 'nothing'};
-    }
-    return {key, earlier: isEqual(sent, [json]) ? 'same' : 'different'};
+  /** Call it before each try, for the key to send. */
+  noteTry(): string {
+    const key = this.stored?.key ?? newIdempotencyKey();
+    this.change({key});
+    return key;
   }
 
   /** From here on it is another post. */
   forgetTries(): void {
-    this.keep(afresh(this.state.values));
+    this.change({key: undefined});
   }
 
   finish(): void {
@@ -64,16 +52,19 @@ export class PostDraft {
     this.store.write(this.name, undefined);
   }
 
-  private keep(state: Stored) {
-    this.state = state;
+  // Read each time, as a form that was closed may still be sending it.
+  private get stored() {
+    return this.store.read(this.name, draftSchema);
+  }
+
+  private change(changes: Partial<Stored>) {
+    const {values, key} = {values: this.initial, ...this.stored, ...changes};
     // A place that filled itself in from GPS is nobody's work.
     const typed =
-      this.initial.place === null
-        ? {...state.values, place: null}
-        : state.values;
-    const untouched = state.sent.length === 0 && isEqual(typed, this.initial);
+      this.initial.place === null ? {...values, place: null} : values;
+    const untouched = !key && isEqual(typed, this.initial);
     if (!this.finished) {
-      this.store.write(this.name, untouched ? undefined : state);
+      this.store.write(this.name, untouched ? undefined : {values, key});
     }
   }
 }

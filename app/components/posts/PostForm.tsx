@@ -2,7 +2,8 @@ import {useCallback, useRef, type ComponentRef, type ReactNode} from 'react';
 import {FormProvider, type FieldValues} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {SPACE} from '../../styles';
-import {confirm, Header, Notice, Screen, ScrollBody} from '../../ui';
+import {Header, Screen, ScrollBody} from '../../ui';
+import {DraftNotice} from './DraftNotice';
 import {FormScrollProvider} from './FieldAnchor';
 import {PostFormFooter} from './PostFormFooter';
 import type {PostFormState} from './usePostForm';
@@ -28,19 +29,6 @@ export function PostForm<Values extends FieldValues, Output>({
     [],
   );
 
-  async function askToStartOver() {
-    const sure = await confirm({
-      title: 'Discard this draft?',
-      message: 'What you added here will be lost.',
-      confirmLabel: 'Discard draft',
-      cancelLabel: 'Keep it',
-      destructive: true,
-    });
-    if (sure) {
-      startOver();
-    }
-  }
-
   return (
     <FormProvider {...form}>
       <Screen
@@ -51,11 +39,10 @@ export function PostForm<Values extends FieldValues, Output>({
           ref={body}
           contentContainerStyle={[styles.fields, post.sending && styles.held]}>
           {restored && (
-            <Notice
-              icon="document-text-outline"
-              tone="blue"
-              message="Here’s your draft, as you left it."
-              action={{label: 'Start over', onPress: askToStartOver}}
+            <DraftNotice
+              restored={restored}
+              sending={post.sending}
+              onStartOver={startOver}
             />
           )}
           <FormScrollProvider value={scrollTo}>{children}</FormScrollProvider>

@@ -7,6 +7,9 @@ import {useUserStore} from '../../services/storage/hooks';
 import {usePhotoUploads} from '../photos/usePhotoUploads';
 import {PostDraft} from './PostDraft';
 
+/** How far the draft that a form opened with had got. */
+export type Restored = 'unsent' | 'tried';
+
 /** A form that saves itself as it is filled in, and opens as it was left. */
 export function useDraftedForm<Values extends FieldValues, Output>(
   name: string,
@@ -17,7 +20,9 @@ export function useDraftedForm<Values extends FieldValues, Output>(
   const {discard} = usePhotoUploads();
   const [initial] = useState(initialValues);
   const [draft] = useState(() => new PostDraft(store, name, initial));
-  const [restored, setRestored] = useState(Boolean(draft.restored));
+  const [restored, setRestored] = useState<Restored | undefined>(
+    draft.restored && (draft.tried ? 'tried' : 'unsent'),
+  );
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues: {...initial, ...draft.restored},
@@ -42,7 +47,7 @@ export function useDraftedForm<Values extends FieldValues, Output>(
       discardPhotos();
       draft.forgetTries();
       form.reset(initial);
-      setRestored(false);
+      setRestored(undefined);
     },
     finish() {
       discardPhotos();

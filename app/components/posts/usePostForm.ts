@@ -1,19 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMutation} from '@tanstack/react-query';
 import {useEffect} from 'react';
-import type {
-  DefaultValues,
-  FieldValues,
-  Path,
-  UseFormReturn,
-} from 'react-hook-form';
+import type {DefaultValues, FieldValues, UseFormReturn} from 'react-hook-form';
 import {Keyboard} from 'react-native';
 import type {z} from 'zod';
 import type {PostType} from '../../../contract/posts';
 import {useAskForPush} from '../../notifications/registration';
-import {ApiError, explain} from '../../services/api/errors';
+import {explain} from '../../services/api/errors';
 import {showToast} from '../../ui';
-import {useDraftedForm} from './useDraftedForm';
+import {faultsIn} from './faultsIn';
+import {useDraftedForm, type Restored} from './useDraftedForm';
+import {useSending} from './useSending';
 import {useSendPost, type PostFields} from './useSendPost';
 
 interface Options<Values, Output, Saved> {
@@ -31,30 +27,13 @@ interface Options<Values, Output, Saved> {
 
 export interface PostFormState<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
-  restored: boolean;
+  restored?: Restored;
   sending: boolean;
   retrying: boolean;
   /** Why the last try failed, unless that is shown beside a field. */
   failure: string | null;
   startOver(): void;
   submit(): void;
-}
-
-/** Where the form's name for a field isn't the server's. */
-const FORM_NAMES: Record<string, string> = {
-  lat: 'place',
-  lng: 'place',
-  address: 'place',
-  photo_ids: 'photos',
-};
-
-function faultsIn<Values extends FieldValues>(values: Values, error: unknown) {
-  const isField = (name: string): name is Path<Values> => name in values;
-  const fields = error instanceof ApiError ? error.fields : {};
-  return Object.entries(fields).flatMap(([serverName, message]) => {
-    const name = FORM_NAMES[serverName] ?? serverName;
-    return isField(name) ? [{name, message}] : [];
-  });
 }
 
 /** The workings of the form for an item, an event or a request. `PostForm` draws it. */
@@ -66,9 +45,8 @@ export function usePostForm<
   const {type, editId, copyOfId, schema, initial, onSaved} = options;
   const navigation = useNavigation();
   const askForPush = useAskForPush();
-  const draftName = editId
-    ? `draft/${type}/edit/${editId}`
-    : `draft/${type}/${copyOfId ?? 'new'}`;
+  // An edit that its post's end cut short is thus what Post again opens with.
+  const draftName = `draft/${type}/${editId ?? copyOfId ?? 'new'}`;
   const {form, draft, restored, startOver, finish} = useDraftedForm(
     draftName,
     schema,
@@ -76,9 +54,8 @@ export function usePostForm<
   );
   const {send, retrying} = useSendPost<Saved>(type, editId, draft);
 
-  const {mutate, reset, isPending, error} = useMutation({
-    mutationFn: send,
-    meta: {showsOwnError: true},
+  const {follow, reset, isPending, error} = useSending(draftName, {
+    onSaved,
     onSuccess() {
       finish();
       void askForPush();
@@ -115,7 +92,7 @@ export function usePostForm<
     startOver,
     submit: form.handleSubmit(fields => {
       Keyboard.dismiss();
-      mutate(fields, {onSuccess: saved => onSaved(saved)});
+      follow(send(fields));
     }),
   };
 }

@@ -5,7 +5,7 @@ import {api} from '../../services/api/client';
 import {ApiError, retryIfPassing} from '../../services/api/errors';
 import type {DraftPhoto} from '../photos/draftPhoto';
 import {usePhotoUploads} from '../photos/usePhotoUploads';
-import {createPost} from './createPost';
+import {createPost, type Submission} from './createPost';
 import type {PostDraft} from './PostDraft';
 
 /** A request's body, but for these two, which are still as the form holds them. */
@@ -22,17 +22,20 @@ export function useSendPost<Saved extends {id: string}>(
 ) {
   const uploads = usePhotoUploads();
   const request = useMutation({
-    mutationFn: (body: object) =>
+    mutationFn: (submission: Submission) =>
       editId
-        ? api.patch<Saved>(`/${type}s/${editId}`, body)
-        : createPost<Saved>(`/${type}s`, body, draft),
+        ? api.patch<Saved>(`/${type}s/${editId}`, submission.body)
+        : createPost<Saved>(`/${type}s`, submission, draft),
     retry: retryIfPassing,
     meta: {showsOwnError: true},
   });
 
   async function sendWithPhotos({place, photos, ...fields}: PostFields) {
     const photo_ids = photos && (await uploads.idsOf(photos));
-    return request.mutateAsync({...fields, ...place, photo_ids});
+    return request.mutateAsync({
+      body: {...fields, ...place, photo_ids},
+      resent: draft.tried,
+    });
   }
 
   async function send(fields: PostFields): Promise<Saved> {
