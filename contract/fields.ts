@@ -10,10 +10,13 @@ export type Page<Plural extends string, Entry> = Record<Plural, Entry[]> & {
 
 export const idSchema = z.guid('This is not a valid id.').toLowerCase();
 
-export const timestampSchema = z.iso.datetime({
-  offset: true,
-  error: 'Give a date and time with its offset, like 2027-03-06T09:00:00Z.',
-});
+export const timestampSchema = z.union(
+  [
+    z.iso.datetime({offset: true}),
+    z.iso.datetime({offset: true, precision: z.TimePrecision.Minute}),
+  ],
+  'Give a date and time with its offset, like 2027-03-06T09:00:00Z.',
+);
 
 export const pageQuerySchema = z.object({
   cursor: z.string().max(500).optional(),

@@ -42,6 +42,18 @@ describe('the rules, on a new event and on an edit', async () => {
     expect(await host.get(`/events/${sale.id}`)).toEqual(sale);
   });
 
+  it('takes a time without seconds, and ignores what a host can’t set', async () => {
+    const {id, starts_at} = await postEvent(await signUp('Isla'), spot);
+    const minute = starts_at.slice(0, 16);
+    const event = await postEvent(host, {...spot, id, starts_at: `${minute}Z`});
+    const edited = await host.patch(`/events/${event.id}`, {cancelled: true});
+    expect(edited.id).not.toBe(id);
+    expect(edited).toMatchObject({
+      starts_at: `${minute}:00.000Z`,
+      status: 'upcoming',
+    });
+  });
+
   it('judges one changed field against the others', async () => {
     const food = await postEvent(host, {...spot, ...FOOD});
     const path = `/events/${food.id}`;
