@@ -1,21 +1,25 @@
 import {StyleSheet} from 'react-native';
+import {proChoiceIn} from '../../../contract/tiers';
+import {useIsPro} from '../../auth/me';
 import {SPACE} from '../../styles';
 import {Chip, showMenu} from '../../ui';
+import {RADII_KM} from '../filters/choices';
 import {useFilters, useSetFilters} from '../filters/useFilters';
-
-const DISTANCES_KM = [5, 10, 25];
+import {radiusLabel} from '../filters/words';
 
 /** Ends a list: says how far it reaches, and offers to change that. */
 export function DistanceChip() {
   const {radius_km: chosen} = useFilters();
   const setFilters = useSetFilters();
+  const isPro = useIsPro();
+  const offered = RADII_KM.filter(km => isPro || !proChoiceIn({radius_km: km}));
 
   function offerDistances() {
     showMenu({
       title: 'How far to look',
       message: 'The map, Events and Looking For share this distance.',
-      actions: DISTANCES_KM.map(km => ({
-        label: `${km} km`,
+      actions: offered.map(km => ({
+        label: radiusLabel(km),
         icon: km === chosen ? 'radio-button-on' : 'radio-button-off',
         onPress: () => setFilters({radius_km: km}),
       })),
@@ -24,7 +28,7 @@ export function DistanceChip() {
 
   return (
     <Chip
-      label={`Within ${chosen} km`}
+      label={`Within ${radiusLabel(chosen)}`}
       trailingIcon="chevron-down"
       style={styles.chip}
       onPress={offerDistances}

@@ -10,6 +10,7 @@ import {useMemo} from 'react';
 import type {Page} from '../../../contract/fields';
 import type {RemovedPost} from '../../../contract/postFeeds';
 import {api} from '../../services/api/client';
+import {patchQuery} from '../../services/api/livePages';
 import {BY_CURSOR} from '../../services/api/paging';
 import {useWatchPost} from '../posts/useWatchPost';
 
@@ -37,23 +38,14 @@ export function createPostCache<
       .flatMap(([, list]) => postsOf(list));
   }
 
-  function write(client: QueryClient, post: Post | RemovedPost) {
-    client.setQueriesData<List>(
-      {queryKey: lists},
-      list =>
-        list && {
-          ...list,
-          pages: list.pages.map((page, index) => ({
-            ...page,
-            posts: page.posts
-              .filter(({id}) => id !== post.id)
-              .concat(index === 0 && isPresent(post) ? [post] : []),
-          })),
-        },
-    );
-    if (isPresent(post)) {
-      client.setQueryData(keyOf(post.id), post);
-    }
+  function withChange(list: List, post: Post | RemovedPost): List {
+    const pages = list.pages.map((page, index) => ({
+      ...page,
+      posts: page.posts
+        .filter(({id}) => id !== post.id)
+        .concat(index === 0 && isPresent(post) ? [post] : []),
+    }));
+    return {...list, pages};
   }
 
   function useList(
@@ -104,16 +96,15 @@ export function createPostCache<
   function useStore() {
     const client = useQueryClient();
     return (post: Post | RemovedPost) => {
-      write(client, post);
-      // An answer that is on its way may be older than this change.
-      void client
-        .refetchQueries(
-          {queryKey: [plural], fetchStatus: 'fetching'},
-          {cancelRefetch: false},
-        )
-        .then(() => write(client, post));
-      if (!isPresent(post)) {
-        void client.invalidateQueries({queryKey: keyOf(post.id)});
+      for (const [key] of client.getQueriesData({queryKey: lists})) {
+        patchQuery<List>(client, key, list => withChange(list, post));
+      }
+      const queryKey = keyOf(post.id);
+      if (isPresent(post)) {
+        client.setQueryData(queryKey, post);
+        patchQuery(client, queryKey, () => post);
+      } else {
+        void client.invalidateQueries({queryKey});
       }
     };
   }

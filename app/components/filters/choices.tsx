@@ -7,7 +7,7 @@ import {CATEGORIES} from '../../ui';
 import {Choice} from './ChoiceGroup';
 import {radiusLabel} from './words';
 
-const RADII_KM = [1, 2, 5, 10, 25];
+export const RADII_KM = [1, 2, 5, 10, 25];
 
 interface Props<Value> {
   value: Value;

@@ -12,7 +12,7 @@ import type {Page, Timestamp} from '../../../contract/fields';
  */
 export function patchQuery<Data>(
   queryClient: QueryClient,
-  queryKey: DataTag<QueryKey, Data, Error>,
+  queryKey: DataTag<QueryKey, Data, Error> | QueryKey,
   change: (data: Data) => Data,
 ): void {
   const apply = () =>
