@@ -17,6 +17,10 @@ export class Connection {
     public viewer: Viewer,
   ) {}
 
+  get isOpen(): boolean {
+    return this.socket.readyState === this.socket.OPEN;
+  }
+
   send(frame: ServerFrame): void {
     this.sendEncoded(encodeFrame(frame));
   }

@@ -19,7 +19,7 @@ const MOST_WAITING_FRAMES = 100;
 /** By frame type. A handler refuses by throwing a `Problem`. */
 export type FrameHandlers = Record<
   string,
-  (connection: Connection, frame: unknown) => void
+  (connection: Connection, frame: unknown) => void | Promise<void>
 >;
 
 const typedFrameSchema = z.object(
@@ -63,7 +63,7 @@ export function converse(
     if (!handle) {
       throw invalid({type: 'This kind of frame is unknown.'});
     }
-    handle(from, frame);
+    return handle(from, frame);
   }
 
   async function receive(data: RawData) {

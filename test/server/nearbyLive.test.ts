@@ -117,3 +117,15 @@ it('holds a socket to the free limits, also once Pro has lapsed', async () => {
   await live.next('item.created');
   expect(titlesHeard(live)).toEqual(['As new', 'After the lapse']);
 });
+
+it('judges a subscribe by the Pro that the user has at that moment', async () => {
+  const {spot, leo, live} = await street();
+  for (const seconds of [60, 0, 60, 0, 60, 0]) {
+    await leo.post('/dev/pro', {expires_in_seconds: seconds});
+    live.send({type: 'subscribe', ...spot, radius: 1});
+    await live.next(seconds ? 'subscribed' : 'error');
+  }
+  expect(live.frames.filter(({code}) => code === 'pro_required')).toHaveLength(
+    3,
+  );
+});

@@ -1,8 +1,10 @@
 import {uniq} from 'es-toolkit';
 import {subscribeFrameSchema} from '../../../contract/nearby';
+import {proChoiceIn} from '../../../contract/tiers';
 import {parse} from '../../parse';
 import type {LiveFeature} from '../../realtime/liveServer';
 import {requireTierFor} from '../billing/tierGuard';
+import {refreshViewers} from '../sessions/live';
 import {fanOut} from './fanOut';
 import {findCachedItems} from './itemCache';
 import type {ListingRow} from './listing';
@@ -18,13 +20,19 @@ export const followItems: LiveFeature = live => {
   });
 
   return {
-    subscribe(connection, frame) {
+    async subscribe(connection, frame) {
       const {radius, ...rest} = parse(subscribeFrameSchema, frame);
       const search = {...rest, radius_km: radius};
+      if (proChoiceIn(search)) {
+        // This frame can overtake the news of a purchase or a refund.
+        await refreshViewers(live.db, [connection]);
+      }
       const caller = {viewer: connection.viewer, now: live.clock.now()};
       requireTierFor(caller, search);
-      subscriptionsOf(live).set(connection, new Subscription(search));
-      connection.send({type: 'subscribed', revision: live.changes.revision});
+      if (connection.isOpen) {
+        subscriptionsOf(live).set(connection, new Subscription(search));
+        connection.send({type: 'subscribed', revision: live.changes.revision});
+      }
     },
   };
 };
