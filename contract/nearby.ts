@@ -83,10 +83,15 @@ export const subscribeFrameSchema = itemFiltersSchema
 
 export type NearbyClientFrame = z.input<typeof subscribeFrameSchema>;
 
+interface MoveEnd extends Placement {
+  /** A kerb spot that has become a home, so it may not be in the cluster that counted it. */
+  blurred?: true;
+}
+
 /** `from` and `to` are null where the item wasn't, or isn't, a result of the subscription. */
 export interface ItemMove extends Revised {
-  from: Placement | null;
-  to: Placement | null;
+  from: MoveEnd | null;
+  to: MoveEnd | null;
 }
 
 export type ItemFrame =

@@ -46,13 +46,17 @@ it('reorders photos, and deletes those left out', async () => {
 
 it('hides the spot and the street when a kerb item becomes a home item', async () => {
   const {maya, path} = await posted({address: '27 Ashvane St'});
+  const live = await tom.listen(spot);
   expect(lifeHours(await maya.patch(path, {location_type: 'home'}))).toBe(
     14 * 24,
   );
 
   const seen = await tom.get(path);
   expect(seen).toMatchObject({...snapToGrid(spot), approximate: true});
-  expect(JSON.stringify(seen)).not.toContain('Ashvane');
+  const heard = await live.next('item.updated');
+  expect(heard.from).toMatchObject({...snapToGrid(spot), blurred: true});
+  expect(heard.to).toEqual({...snapToGrid(spot), expires_at: seen.expires_at});
+  expect(JSON.stringify([seen, heard])).not.toContain('Ashvane');
 });
 
 it('gives an extended kerb item 28 days as a home item', async () => {

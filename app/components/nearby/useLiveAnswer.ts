@@ -46,7 +46,12 @@ export function useLiveAnswer<Answer>(
     {leading: false},
   );
 
+  const refetch = () => queryClient.invalidateQueries({queryKey, exact: true});
+
   function collect(frame: ItemFrame) {
+    if (frame.from?.blurred) {
+      void refetch();
+    }
     if (frame.from || frame.to) {
       waiting.current.push(frame);
       flush();
@@ -60,7 +65,7 @@ export function useLiveAnswer<Answer>(
     await answerOnItsWay()?.catch(noop);
     const answer = queryClient.getQueryData<Answer>(queryKey);
     if (answer && revisionOf(answer) < revision) {
-      await queryClient.invalidateQueries({queryKey, exact: true});
+      await refetch();
     }
   });
 }

@@ -1,4 +1,5 @@
 import type {ItemFrame, ItemMove} from '../../../contract/nearby';
+import {snapToGrid} from '../../../contract/privacyGrid';
 import type {Change} from '../../realtime/changeFeed';
 import {encodeFrame, type Connection} from '../../realtime/connection';
 import type {LiveContext} from '../../realtime/liveServer';
@@ -8,6 +9,21 @@ import {watchersOf} from '../posts/live';
 import {hasBlocked} from '../posts/visibility';
 import {placementOf, toListing, type Listing, type ListingRow} from './listing';
 import {subscriptionsOf} from './subscriptions';
+
+/** An item that has moved indoors must not be told of by the spot where it stood. */
+function placementView(
+  listing: Listing | null,
+  row: ItemRow | undefined,
+): ItemMove['from'] {
+  const placement = listing && placementOf(listing);
+  if (!placement || row?.location_type !== 'home') {
+    return placement;
+  }
+  const cell = snapToGrid(placement);
+  return cell.lat === placement.lat && cell.lng === placement.lng
+    ? placement
+    : {...placement, ...cell, blurred: true};
+}
 
 function frameView(
   change: Change<ListingRow>,
@@ -59,8 +75,8 @@ export function fanOut(
           {mine, now},
           {
             revision: change.revision,
-            from: from && placementOf(from),
-            to: to && placementOf(to),
+            from: placementView(from, row),
+            to: placementView(to, row),
           },
         ),
       );
