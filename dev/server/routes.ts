@@ -34,7 +34,10 @@ export function devRoutes(
     }),
     publicRoute('get', '/dev/clock', async ({now}) => ({now})),
     publicRoute('post', '/dev/clock', async ({db}, {body}) => {
-      await clock.advance(db, parse(advanceSchema, body).advance_seconds);
+      const seconds = parse(advanceSchema, body).advance_seconds;
+      // What is already queued, such as an alert, belongs to the time before the jump.
+      await settleJobs(db);
+      await clock.advance(db, seconds);
       await sweepNow();
       await settleJobs(db);
       return {now: clock.now()};

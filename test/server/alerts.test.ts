@@ -226,6 +226,19 @@ it('sends twenty of twenty-five simultaneous posts, and drops the rest for good'
   expect(await counts()).toEqual([21, 21, 21, 21]);
 });
 
+it('stops when the clock passes the end of Pro, and resumes with Pro', async () => {
+  const spot = freshSpot();
+  const maya = await watcher(spot);
+  const before = await postBooks(spot);
+  await passHours(24);
+  await postBooks(spot);
+  expect(await alertedIds(maya)).toEqual([before.id]);
+
+  await maya.post('/dev/pro', {expires_in_seconds: 60});
+  const after = await postBooks(spot);
+  expect(await alertedIds(maya)).toEqual([before.id, after.id]);
+});
+
 it('keeps nothing of a deleted subscriber', async () => {
   const spot = freshSpot();
   const maya = await watcher(spot);
