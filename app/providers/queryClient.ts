@@ -1,6 +1,7 @@
 import {
   focusManager,
   MutationCache,
+  notifyManager,
   onlineManager,
   QueryClient,
 } from '@tanstack/react-query';
@@ -19,6 +20,8 @@ declare module '@tanstack/react-query' {
 }
 
 export function createQueryClient(connectivity: Connectivity): QueryClient {
+  // With the default timer, a quick second tap finds a button not yet busy.
+  notifyManager.setScheduler(notify => Promise.resolve().then(notify));
   onlineManager.setEventListener(connectivity.onChange);
   focusManager.setEventListener(setFocused => {
     // A permission prompt makes the app "inactive", and it keeps running.

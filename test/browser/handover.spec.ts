@@ -51,7 +51,7 @@ test('a giver and two askers go from Reserve through a no-show to taken', async 
     const field = giver.getByRole('textbox', {name: 'Address', exact: true});
     await expect(field).toHaveValue('18 Quillet St');
     await field.fill(address);
-    await tap(giver, 'Share this address');
+    await button(giver, 'Share this address').dblclick();
 
     await expect(shown(giver, 'Address shared with Tom only')).toBeVisible();
     await expect(
