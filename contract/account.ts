@@ -25,7 +25,7 @@ export const displayNameSchema = typedText(
   TEXT_LIMITS.displayName,
 ).refine(
   name => !RESERVED_NAMES.includes(lettersOf(name)),
-  'That name would confuse neighbours. A nickname is fine.',
+  'That name is reserved. A nickname is fine.',
 );
 
 export const profileChangesSchema = z

@@ -67,6 +67,8 @@ test('Profile counts what was rehomed, changes the name and photo, and deletes t
   await tap(phone, 'Save');
   await expect(phone.getByText('Add a name.')).toBeVisible();
   await phone.getByLabel('Display name').fill('Maya Rose');
+  await tap(phone, 'Back');
+  await answer(phone, 'Keep editing');
   await tap(phone, 'Add a photo (optional)');
   await answer(phone, 'Take a photo');
   await phone.pickPhotos(1);

@@ -25,6 +25,8 @@ interface Props {
   header: ReactNode;
   initialName: string;
   submitLabel: string;
+  /** Mounted while there are changes that leaving would lose. */
+  whileUnsaved?: ReactNode;
   onSaved?(): void;
 }
 
@@ -33,6 +35,7 @@ export function ProfileForm({
   header,
   initialName,
   submitLabel,
+  whileUnsaved,
   onSaved,
 }: Props) {
   const online = useOnline();
@@ -49,6 +52,7 @@ export function ProfileForm({
       {onSuccess: onSaved},
     ),
   );
+  const changed = fieldState.isDirty || avatar.photoId !== undefined;
 
   return (
     <Screen
@@ -65,6 +69,7 @@ export function ProfileForm({
           />
         </>
       }>
+      {changed && (save.isIdle || save.isError) && whileUnsaved}
       <ScrollBody>
         <View style={styles.photo}>
           <Avatar
