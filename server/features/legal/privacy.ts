@@ -7,7 +7,8 @@ export const privacy = template<Settings>(`
 
 <h2>What we store</h2>
 <ul>
-<li>Your display name, your photo if you add one, and the identifier that Apple or Google gives us. We don’t store your email address.</li>
+<li>Your display name, your photo if you add one, and the identifier that Apple or Google gives us. With Apple, we also keep a
+token that lets us end the sign-in when you leave. We don’t store your email address.</li>
 <li>Your items, events and requests with their places and photos, and your comments and messages.</li>
 <li>Your reservations, reports, Gone reports and blocks, and which events you added to your calendar.</li>
 <li>Your home location, alert area and saved filters, if you set them, and which alerts we sent you lately.</li>
