@@ -47,6 +47,9 @@ const asked = await owner.post('/threads', {
 });
 await owner.post(`/threads/${asked.id}/messages`, {body: 'For me?'});
 await other.put(`/threads/${asked.id}/reservation`, {});
+await other.post(`/threads/${asked.id}/share-address`, {
+  address: '4 Pemble St',
+});
 await owner.post(`/items/${lamp.id}/comments`, {body: 'Lovely lamp'});
 await owner.post(`/items/${lamp.id}/gone`);
 await owner.post('/reports', {
@@ -87,6 +90,7 @@ it.each([
   ['push token', owner.pushToken],
   ['home', '33.87457'],
   ['shared address', 'Quillet'],
+  ['copy of a giver’s address', '4 Pemble St'],
   ['item', item.title],
   ['event', event.id],
   ['request', request.id],

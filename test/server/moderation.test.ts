@@ -91,6 +91,16 @@ it('clears a hidden item from an open map, with its page and photo', async () =>
   }
 });
 
+it('promises the collector no pickup of a hidden item', async () => {
+  const {owner, other, item, thread} = await setScene(signUp);
+  await owner.put(`/threads/${thread.id}/reservation`, {});
+  await setHidden('items', item);
+  expect(await other.get(`/threads/${thread.id}`)).toMatchObject({
+    post: null,
+    reservation: null,
+  });
+});
+
 it('signs out a hidden user for good and hides all they wrote, until undone', async () => {
   const {owner, other, spot, item, event, request, thread} =
     await setScene(signUp);

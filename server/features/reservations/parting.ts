@@ -23,7 +23,7 @@ export async function leaveThreads(tx: Call): Promise<void> {
   const {id} = tx.viewer;
   await endReservations(tx, sql`owner_id = ${id}`);
   await releaseReservations(tx, sql`other_id = ${id}`, id);
-  await blankAddresses(tx, sql`sender_id = ${id}`);
+  await blankAddresses(tx, sql`${id} in (sender_id, recipient_id)`);
   await tx.db.run(sql`
     delete from threads where id in (
       ${threadsOnlySeenBy(id)}

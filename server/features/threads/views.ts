@@ -33,9 +33,10 @@ export function threadView(side: SideRow): Thread {
     last_message: side.last_message,
     unread_count: side.unread_count,
     read_only: readOnlyReason(side),
-    reservation: side.reserved_here
-      ? {pickup_at: side.pickup_at?.toISOString() ?? null}
-      : null,
+    reservation:
+      post && side.reserved_here
+        ? {pickup_at: side.pickup_at?.toISOString() ?? null}
+        : null,
     shared_place: side.shared_place,
   };
 }

@@ -27,6 +27,7 @@ export function HandoverActions({thread, post, tucked}: Props) {
   const isActive =
     post.location_type && (post.state === 'open' || post.state === 'reserved');
   const pickupAt = reservation?.pickup_at;
+  const chip = [styles.action, mine && styles.half];
 
   function showReservation() {
     const changeTime: MenuAction = {
@@ -63,7 +64,7 @@ export function HandoverActions({thread, post, tucked}: Props) {
               kind="tinted"
               tone="amber"
               disabled={release.isPending}
-              style={styles.action}
+              style={chip}
               onPress={showReservation}
             />
           )}
@@ -73,7 +74,7 @@ export function HandoverActions({thread, post, tucked}: Props) {
               <Chip
                 label="Reserve"
                 icon="bookmark-outline"
-                style={styles.action}
+                style={chip}
                 onPress={() => setReserving(true)}
               />
             )}
@@ -82,7 +83,7 @@ export function HandoverActions({thread, post, tucked}: Props) {
               label="Mark taken"
               icon="checkmark-done"
               disabled={marking}
-              style={styles.action}
+              style={chip}
               onPress={() =>
                 markTaken({id: thread.parent_id, title: post.title})
               }
@@ -93,7 +94,7 @@ export function HandoverActions({thread, post, tucked}: Props) {
               thread={thread}
               title={post.title}
               pickupAt={pickupAt}
-              style={styles.action}
+              style={chip}
             />
           ) : null}
         </Inline>
@@ -111,5 +112,7 @@ export function HandoverActions({thread, post, tucked}: Props) {
 
 const styles = StyleSheet.create({
   actions: {rowGap: 0, marginBottom: -2},
-  action: {flexGrow: 1, minWidth: '48.5%'},
+  action: {flexGrow: 1},
+  // The collector's labels are too long for equal halves of a small phone.
+  half: {minWidth: '48.5%'},
 });

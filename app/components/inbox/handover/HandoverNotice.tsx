@@ -60,10 +60,14 @@ function wordsOf({kind, mine, thread, pickup}: Props): [string, string] {
 export function HandoverNotice(props: Props) {
   const styles = useStyles();
   const colors = useColors();
-  const {icon, tone} = LOOKS[props.kind];
-  const [title, detail] = wordsOf(props);
+  const state = props.thread.post?.state;
+  // A moderator's hiding of the post ends its reservation, and leaves no notice.
+  const calledOff = props.kind === 'reserved' && !props.outdated && !state;
+  const kind = calledOff ? 'released' : props.kind;
+  const {icon, tone} = LOOKS[kind];
+  const [title, detail] = wordsOf({...props, kind});
 
-  if (props.outdated) {
+  if (props.outdated || (kind === 'free_again' && state !== 'open')) {
     return (
       <Inline gap={6} style={styles.past}>
         <Icon name={icon} size={13} color="muted" />
