@@ -8,6 +8,9 @@ function causeOf({code, message}: NodeJS.ErrnoException) {
   if (code === 'ERR_ENCODING_INVALID_ENCODED_DATA') {
     return 'It isn’t UTF-8 text. Unzip it if it is an archive, or save it as “CSV UTF-8”.';
   }
+  if (code === 'CSV_MAX_RECORD_SIZE') {
+    return `A row never ends, so look above this line for a quote that isn’t closed. ${message}`;
+  }
   if (code === 'EISDIR') {
     return 'It is a folder. Import its files one at a time.';
   }

@@ -54,6 +54,7 @@ test.each(
     'a spreadsheet’s CSV':
       '\uFEFFlon;lat;number;street;city\r\n;;;;\r\n\r\n144,5;-37,25;12;Café Lane;Wrenmoor\r\n;;;;\r\n',
     'a title above the header': `Council "addresses", 2027\n\n${CLEAN}`,
+    'a title that names a column': `By number, street, suburb\n${CLEAN}`,
     'other columns, quotes and spaces':
       '"HASH","City", Street ,NUMBER,LAT,LON\n"a,b",Wrenmoor," Café\u00a0 Lane ",12,-37.25,144.5',
     tabs: CLEAN.replaceAll(',', '\t'),
@@ -78,6 +79,27 @@ test('a spreadsheet’s number formats are undone, and other numbers kept', asyn
   ]);
 });
 
+test('a house number that a spreadsheet made into a date is skipped, and named', async () => {
+  const dates = ['Mar-27', '1-Dec', '1/12/2027', '01.12.2027', '2027-12-01'];
+  const numbers = [...dates, '1-12', '3/27', '10/12-1400'];
+  const report = await load(
+    HEADER + numbers.map(n => `144,-37,${n},Elm Rd\n`).join(''),
+  );
+  expect(describeImport(report)).toContain(
+    'Skipped 5 rows with a house number that a spreadsheet made into a date (first on line 2).',
+  );
+  expect(report.loaded).toBe(3);
+});
+
+test('files joined end to end are each read by their own header', async () => {
+  const other = '\uFEFFLON,LAT,HASH,NUMBER,STREET\n144,-37,9f3c,7,Elm Rd\n';
+  expect(await load(CLEAN + other)).toMatchObject({read: 2, loaded: 2});
+  expect(await stored()).toMatchObject([
+    CAFE_LANE,
+    {house: '7', name: 'Elm Rd'},
+  ]);
+});
+
 const TARN = geoNamesRow({suburb: 'Tarn', lat: -37.25, lng: 144.5});
 
 test.each(
@@ -95,7 +117,7 @@ test.each(
 
 test('it counts what it skipped, and says why and where', async () => {
   const report = await load(
-    `${CLEAN},,1,Elm Rd\n0,0,1,Elm Rd\n-37,144,1,Elm Rd\n144,-37,NULL,Elm Rd\n144,-37,,Elm Rd\n144,-37,1,unavailable\n144,-37,1,Elm Rd,The Mews,Tarn\n144,-37,1,${'a'.repeat(101)}`,
+    `${CLEAN},,1,Elm Rd\n0,0,1,Elm Rd\n-37,144,1,Elm Rd\n144,-37,NULL,Elm Rd\n144,-37,,Elm Rd\n144,-37,1,unavailable\n144,-37,1,Elm Rd,The Mews,Tarn\n144,-37,1,${'a'.repeat(101)}\n`,
   );
   expect(describeImport(report).split('\n')).toEqual([
     'Loaded 1 of 9 rows, and skipped 8.',
@@ -136,6 +158,16 @@ test.each([
   [/no LON or NUMBER column/, 'LAT,STREET\n-37,Elm Rd\n'],
   [/no usable rows.*\n.*0, 0/, `${HEADER}0,0,1,Elm Rd\n`],
   [/Line 2 isn’t a whole GeoJSON/, `${FEATURE}\n${FEATURE.slice(0, 40)}`],
+  [
+    /one FeatureCollection/,
+    `{"type":"FeatureCollection","features":[${FEATURE}]}`,
+  ],
+  [/stops partway through line 3/, `${CLEAN}144,-37,1,El`],
+  [/stops partway through line 2/, TARN + TARN.slice(0, TARN.indexOf('4.5'))],
+  [
+    /quote on line 3 isn’t closed/,
+    `${CLEAN}144,-37,1,"Elm Rd,Tarn\n144,-37,2,"Elm Rd",Tarn\n`,
+  ],
   [/Quote Not Closed.*line 4002/, `${MANY}144,-37,1,"Elm`],
   [/not valid for encoding/, Buffer.from(`${MANY}144,-37,1,Café Rd`, 'latin1')],
 ])('a bad file fails with %s and changes nothing', async (cause, contents) => {

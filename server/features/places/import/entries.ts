@@ -30,6 +30,7 @@ export type SkipReason =
   | 'coordinates that aren’t a latitude and a longitude'
   | 'coordinates of 0, 0'
   | 'no house number'
+  | 'a house number that a spreadsheet made into a date'
   | 'no street'
   | 'no place name'
   | 'a value over 100 characters'
@@ -37,6 +38,9 @@ export type SkipReason =
 
 const LONGEST_VALUE = 100;
 const PLACEHOLDER = /^(null|undefined|unavailable|#?n\/a|[^\p{L}\p{N}]*)$/iu;
+/** What becomes of "3/27" or "1-12": "Mar-27", "1-Dec", "1/12/2027", "2027-12-01". */
+const DATE =
+  /\b(jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec)\b|^\d\d?([/.-])\d\d?\2\d{4}\b|^\d{4}-\d\d-\d\d/i;
 
 function clean(value = '') {
   const text = value.replace(/[\s\p{Cc}]+/gu, ' ').trim();
@@ -75,6 +79,9 @@ function findFault(kind: SourceRow['kind'], texts: Texts): SkipReason | null {
   if (!texts.street) {
     return 'no street';
   }
+  if (DATE.test(texts.number)) {
+    return 'a house number that a spreadsheet made into a date';
+  }
   return texts.number ? null : 'no house number';
 }
 
@@ -85,6 +92,7 @@ export function toEntry(row: SourceRow): Entry | SkipReason {
   }
   const texts = mapValues(BLANK_TEXTS, (_, field) => clean(row[field]));
   texts.number = unformatted(texts.number);
+  texts.unit = unformatted(texts.unit);
   texts.postcode = unformatted(texts.postcode);
   const estimated = row.estimated ?? false;
   return findFault(row.kind, texts) ?? {...texts, ...point, estimated};

@@ -21,6 +21,11 @@ export async function openPlacesFile(
   if (!first) {
     throw new StartupError('It is empty.');
   }
+  if (lines.some(line => line.includes('"FeatureCollection"'))) {
+    throw new StartupError(
+      "It is one FeatureCollection. Put each Feature on its own line, as `jq -c '.features[]'` does.",
+    );
+  }
   if (first.trimStart().startsWith('{')) {
     return readOpenAddressesGeoJson(file);
   }

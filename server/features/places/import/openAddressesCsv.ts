@@ -1,15 +1,22 @@
+import {maxBy} from 'es-toolkit';
 import {StartupError} from '../../../settings';
 import {toEntry, type Outcome} from './entries';
 import {readRows} from './textFile';
 
-const HEADER = /(^|[,;\t|])[" ]*(street|number|lat|lon)[" ]*([,;\t|])/i;
+const MAIN_COLUMN =
+  /(?<=^|[,;\t|])["\s]*?(street|number|lat|lon|geom)[" ]*(?=[,;\t|]|$)/gi;
+const DELIMITER = /[,;\t|]/;
 const WKT_POINT = /^\s*POINT\s*\(\s*(\S+)\s+([^\s)]+)/i;
+
+const mainColumnsIn = (line: string) => line.match(MAIN_COLUMN)?.length ?? 0;
 
 /** Finds the header, under any title that a spreadsheet put above it. */
 export function findCsvHeader(lines: string[]) {
-  const index = lines.findIndex(line => HEADER.test(line));
-  const delimiter = HEADER.exec(lines[index] ?? '')?.[3];
-  return delimiter ? {from_line: index + 1, delimiter} : null;
+  const header = maxBy(lines, mainColumnsIn) ?? '';
+  const delimiter = DELIMITER.exec(header)?.[0];
+  return delimiter && mainColumnsIn(header) > 0
+    ? {from_line: lines.indexOf(header) + 1, delimiter}
+    : null;
 }
 
 function readHeader(cells: string[]) {
@@ -49,10 +56,15 @@ export async function* readOpenAddressesCsv(
 ): AsyncIterable<Outcome> {
   let columns: string[] | undefined;
   for await (const {cells, line} of readRows(file, header)) {
-    if (columns) {
-      yield {line, entry: readAddress(columns, cells)};
-    } else {
+    const entry = columns && readAddress(columns, cells);
+    // Files that were joined end to end each have a header, in its own order.
+    if (
+      !entry ||
+      (typeof entry === 'string' && mainColumnsIn(cells.join()) > 2)
+    ) {
       columns = readHeader(cells);
+    } else {
+      yield {line, entry};
     }
   }
 }

@@ -32,7 +32,7 @@ export async function* readOpenAddressesGeoJson(
     );
     if (!feature) {
       throw new StartupError(
-        `Line ${line} isn’t a whole GeoJSON Feature. The file must have one Feature on each line, with no FeatureCollection around them.`,
+        `Line ${line} isn’t a whole GeoJSON Feature. The file must have one Feature on each line.`,
       );
     }
     const {city, ...texts} = feature.properties;
