@@ -7,7 +7,8 @@ import {UserStorage} from '../providers/UserStorage';
 import {useLiveFrame} from '../services/live/hooks';
 import {useAppDispatch} from '../store';
 import {QueryFallback, Screen} from '../ui';
-import {MeProvider, meQuery} from './me';
+import {CurrentMe} from './CurrentMe';
+import {meQuery} from './me';
 import {dropSession} from './sessionActions';
 import {Splash} from './Splash';
 
@@ -29,7 +30,7 @@ export function SignedInApp({token}: {token: string}) {
     );
   }
   return (
-    <MeProvider value={me}>
+    <CurrentMe me={me}>
       <LiveProvider token={token} onSessionEnded={() => dispatch(dropSession)}>
         <UserStorage key={me.id} userId={me.id}>
           <FollowMe />
@@ -37,6 +38,6 @@ export function SignedInApp({token}: {token: string}) {
           {me.display_name ? <Navigation /> : <ProfileSetupScreen />}
         </UserStorage>
       </LiveProvider>
-    </MeProvider>
+    </CurrentMe>
   );
 }

@@ -1,9 +1,7 @@
 import {queryOptions, useMutation, useQueryClient} from '@tanstack/react-query';
 import type {Me, ProfileChanges} from '../../contract/account';
-import {isPro} from '../../contract/tiers';
 import {api} from '../services/api/client';
 import {createProvidedValue} from '../services/providedValue';
-import {useNow} from '../services/useNow';
 
 export const meQuery = queryOptions({
   queryKey: ['me'],
@@ -17,9 +15,7 @@ export const [MeProvider, useMe] =
 
 /** Follows the clock, so it turns false when Pro lapses with the app open. */
 export function useIsPro(): boolean {
-  const {is_pro, pro_expires_at} = useMe();
-  const now = useNow();
-  return is_pro && isPro(pro_expires_at, now);
+  return useMe().is_pro;
 }
 
 export function useChangeProfile() {

@@ -74,7 +74,7 @@ test('Acceptance check 9: Pro lock', async ({neighbourhood, openPhone}) => {
   });
 });
 
-test('filters are saved, renamed, applied, locked by a lapse, and deleted', async ({
+test('filters are saved, renamed, applied, remembered, locked by a lapse, and deleted', async ({
   neighbourhood,
   openPhone,
 }) => {
@@ -108,6 +108,9 @@ test('filters are saved, renamed, applied, locked by a lapse, and deleted', asyn
   await button(phone, 'Save').click();
   await button(phone, /^A short walk/).click();
   await expect(button(phone, '2 km')).toBeVisible();
+  await phone.restart();
+  await expect(button(phone, '2 km')).toBeVisible();
+  await expect(button(phone, 'Paperbacks')).toBeVisible();
   await expect(button(phone, 'Far chair')).toHaveCount(0);
 
   await test.step('Pro lapses while the map is open', async () => {
@@ -119,7 +122,11 @@ test('filters are saved, renamed, applied, locked by a lapse, and deleted', asyn
     await expect(phone.getByText(/part of Kerbfind Pro|Retry/)).toHaveCount(0);
   });
 
-  await openSavedFilters();
+  await control(phone, 'tab', 'Profile').click();
+  await button(phone, /^Kerbfind Pro.*Ended/).click();
+  await expect(phone.getByText(/^Pro ended on/)).toBeVisible();
+  await expect(control(phone, 'link', /^Manage subscription/)).toBeVisible();
+  await button(phone, /^Saved filters/).click();
   await expect(phone.getByText('Your filters are kept')).toBeVisible();
   await phone.expectAccessible();
   await button(phone, /^A short walk/).click();

@@ -1,8 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {LIMITS} from '../../../contract/limits';
 import type {SavedFilter} from '../../../contract/pro';
 import {useIsPro} from '../../auth/me';
-import {useNavigation} from '@react-navigation/native';
 import {
   EmptyState,
   Header,

@@ -1,7 +1,14 @@
 import type {AppFeature} from '../../navigation/feature';
 import {Stack} from '../../navigation/stack';
 import {SavedFiltersScreen} from './SavedFiltersScreen';
+import {useRestoreFilters} from './useFilters';
+
+function Effects() {
+  useRestoreFilters();
+  return null;
+}
 
 export const filters: AppFeature = {
+  Effects,
   screens: <Stack.Screen name="SavedFilters" component={SavedFiltersScreen} />,
 };

@@ -16,6 +16,8 @@ export function ProfileMenu({activePosts}: {activePosts?: number}) {
   const me = useMe();
   const isPro = useIsPro();
   const signOut = useSignOut();
+  // After a failed payment the store may still charge, so Manage subscription stays in reach.
+  const hasSubscribed = me.pro_expires_at !== null;
   const lock = isPro ? null : <ProBadge />;
 
   async function askToSignOut() {
@@ -70,12 +72,12 @@ export function ProfileMenu({activePosts}: {activePosts?: number}) {
               <Badge label="Active" icon="checkmark-circle" tone="green" />
             ) : (
               <Text variant="label" color="action">
-                See plans
+                {hasSubscribed ? 'Ended' : 'See plans'}
               </Text>
             )
           }
           chevron
-          onPress={() => navigate(isPro ? 'ProStatus' : 'Paywall')}
+          onPress={() => navigate(hasSubscribed ? 'ProStatus' : 'Paywall')}
         />
       </RowGroup>
       <RowGroup>

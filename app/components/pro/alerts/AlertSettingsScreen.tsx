@@ -32,7 +32,7 @@ function Locked({rule}: {rule: AlertRule | null}) {
         title={kept ? 'Your alerts are paused' : 'Be the first to know'}
         message={
           kept
-            ? `${kept}\nThese settings are kept, and unlock again with Pro.`
+            ? `${kept}\nKept for when you’re back on Pro.`
             : 'Kerbfind Pro tells you the moment something you’re after is posted near you.'
         }
         action={{label: 'See plans', onPress: useOpenPaywall()}}

@@ -21,6 +21,10 @@ const NOTICES: Record<Outcome, NoticeProps> = {
     message:
       'Your purchase is waiting for approval. Pro will switch on by itself once it’s approved.',
   },
+  notCompleted: {
+    icon: 'alert-circle-outline',
+    message: 'Your subscription hasn’t started. Please tap Subscribe again.',
+  },
   nothingToRestore: {
     icon: 'information-circle-outline',
     tone: 'neutral',

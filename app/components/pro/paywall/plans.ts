@@ -14,5 +14,5 @@ export function yearlySaving(products: StoreProduct[]): number {
 }
 
 export function renewalTerms({displayPrice, period}: StoreProduct): string {
-  return `${displayPrice} a ${PERIOD_NOUNS[period]}, renewed automatically until you cancel in the App Store, at least a day before it renews.`;
+  return `Renews automatically at ${displayPrice} a ${PERIOD_NOUNS[period]} unless you cancel in the App Store at least 24 hours before.`;
 }

@@ -9,6 +9,7 @@ export type Outcome =
   | 'active'
   | 'cancelled'
   | 'pending'
+  | 'notCompleted'
   | 'nothingToRestore'
   | 'storeUnreachable'
   | 'unrecorded'
@@ -42,9 +43,11 @@ export function useCheckout() {
     if (!('transaction' in result)) {
       return result.status;
     }
-    const active =
-      result.transaction && givesPro(await handOver(result.transaction));
-    return active ? 'active' : 'nothingToRestore';
+    if (result.transaction && givesPro(await handOver(result.transaction))) {
+      return 'active';
+    }
+    // The store can answer a purchase with an expired transaction that was never finished.
+    return order.type === 'purchase' ? 'notCompleted' : 'nothingToRestore';
   }
 
   const {mutate, data, isPending, variables} = useMutation({
