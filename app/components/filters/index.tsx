@@ -1,10 +1,10 @@
 import type {AppFeature} from '../../navigation/feature';
 import {Stack} from '../../navigation/stack';
 import {SavedFiltersScreen} from './SavedFiltersScreen';
-import {useRestoreFilters} from './useFilters';
+import {useRememberFilters} from './useRememberFilters';
 
 function Effects() {
-  useRestoreFilters();
+  useRememberFilters();
   return null;
 }
 
