@@ -163,3 +163,43 @@ it('refetches only if something changed before the subscription began', async ()
   await wait(100);
   expect(tab.markers()).toEqual(['Chair', 'Fern']);
 });
+
+it('refetches when it can’t be told exactly where an item was', async () => {
+  const tab = await showNearbyScreen(answerWith([chair]));
+  tab.emit({...updated(chair), from: {...placed(chair), blurred: true}});
+  await wait(100);
+  expect(tab.get.mock.calls.map(([path]) => path)).toContain('/items/map');
+});
+
+it('narrows the pins that it has while a search goes unanswered, and loses none', async () => {
+  let answer = answerWith([chair, lamp]);
+  const tab = await showNearbyScreen(path => answer(path));
+  async function searchFor(value) {
+    fireEvent.change(screen.getByRole('searchbox'), {target: {value}});
+    await wait(500);
+    await wait(500);
+    return tab.markers();
+  }
+
+  answer = answerWith([]);
+  expect(await searchFor('piano')).toEqual([]);
+  answer = () => new Promise(() => {});
+  expect(await searchFor('lamps')).toEqual(['Lamp']);
+  fireEvent.click(screen.getByLabelText('List view'));
+  expect(screen.queryByText('Lamp')).not.toBeNull();
+  expect(screen.queryByText('Chair')).toBeNull();
+  await searchFor('');
+  expect(screen.queryByText('2 free things')).not.toBeNull();
+});
+
+it('calls an item new until its pin is opened, or for five minutes', async () => {
+  const tab = await showNearbyScreen(answerWith([chair]));
+  tab.emit(created(fern), created(lamp, 12));
+  await wait(100);
+  fireEvent.click(screen.getByText('Fern'));
+  expect(screen.queryByText('1 new nearby')).not.toBeNull();
+
+  vi.setSystemTime(after(300));
+  tab.tick();
+  expect(screen.queryByText(/new nearby/)).toBeNull();
+});

@@ -6,6 +6,7 @@ import {vi} from 'vitest';
 import {MeProvider} from '../../app/auth/me';
 import {NearbyScreen} from '../../app/components/nearby/NearbyScreen';
 import {api} from '../../app/services/api/client';
+import {createCell} from '../../app/services/cell';
 import {LiveClientProvider} from '../../app/services/live/hooks';
 import {LiveClient} from '../../app/services/live/LiveClient';
 import {ServicesProvider} from '../../app/services/useServices';
@@ -75,9 +76,9 @@ export async function showNearbyScreen(answer) {
   const mapDrawn = vi.fn();
   const maps = {
     Circle: nothing,
-    Marker({accessibilityLabel}) {
+    Marker({accessibilityLabel, onPress}) {
       markersDrawn(accessibilityLabel);
-      return <mark>{accessibilityLabel}</mark>;
+      return <mark onClick={onPress}>{accessibilityLabel}</mark>;
     },
     View: function View({ref, onRegionChange, children}) {
       useImperativeHandle(ref, () => ({moveTo: onRegionChange}));
@@ -85,7 +86,8 @@ export async function showNearbyScreen(answer) {
       return children;
     },
   };
-  const clock = {now: () => new Date(), onTick: () => nothing};
+  const ticks = createCell(null);
+  const clock = {now: () => new Date(), onTick: ticks.subscribe};
 
   const {container} = render(
     <ServicesProvider value={{maps, clock}}>
@@ -111,6 +113,7 @@ export async function showNearbyScreen(answer) {
     markersDrawn,
     mapDrawn,
     sent: socket.latest().sent,
+    tick: () => act(() => ticks.set(null)),
     emit: (...frames) => act(() => socket.latest().emit(...frames)),
     markers: () =>
       [...container.querySelectorAll('mark')]

@@ -126,6 +126,13 @@ test('searches another area, returns, and recovers from a failure', async ({
   await button(phone, 'Far wardrobe').click();
   await expect(cardsOn(phone)).toContainText('8 km');
 
+  await phone.setInFront(false);
+  await phone.moveTo(offset(at, 1000));
+  await phone.setInFront(true);
+  await expect(cardsOn(phone)).toContainText('7 km');
+  await maya.postItem({...offset(at, 8000), title: 'Far mirror'});
+  await expect(button(phone, 'Far mirror and 1 more')).toBeVisible();
+
   await button(phone, 'Show my location').click();
   await expect(shown(phone, 'Nothing nearby yet')).toBeVisible();
 });

@@ -13,6 +13,7 @@ import {distanceMetres, type Point} from '../../../contract/geo';
 import {useServices} from '../../services/useServices';
 import {useAppearance} from '../../styles';
 import {Chip, IconButton} from '../../ui';
+import {HomeAreas} from './HomeAreas';
 import {MapOverlay} from './MapOverlay';
 import {boundsAt, cornerDistanceM} from './regions';
 import {SpotMarker} from './SpotMarker';
@@ -39,10 +40,11 @@ interface Props extends Scene {
   /** Shows at the foot while no spot is open. */
   note?: ReactNode;
   renderSpot(spot: Spot): ReactNode;
+  onSpotPress?(spot: Spot): void;
 }
 
 /** The map fills its parent. Its controls take the room that is left, below any header. */
-export function PinMap({ref, noun, renderSpot, ...props}: Props) {
+export function PinMap({ref, noun, renderSpot, onSpotPress, ...props}: Props) {
   const {area, circle, points} = props;
   const {maps} = useServices();
   const {width} = useWindowDimensions();
@@ -65,9 +67,10 @@ export function PinMap({ref, noun, renderSpot, ...props}: Props) {
   const open = useCallback(
     (spot: Spot) => {
       Keyboard.dismiss();
+      onSpotPress?.(spot);
       setSelection(approach(spot) === 'parted' ? undefined : spot.bounds);
     },
-    [approach],
+    [approach, onSpotPress],
   );
 
   useImperativeHandle(ref, () => ({
@@ -99,6 +102,7 @@ export function PinMap({ref, noun, renderSpot, ...props}: Props) {
             radius_km={circle.radius_km}
           />
         )}
+        <HomeAreas spots={spots} region={region} />
         {area.here && <HereMarker {...area.here} />}
         {spots.map(spot => (
           <SpotMarker
@@ -132,7 +136,7 @@ export function PinMap({ref, noun, renderSpot, ...props}: Props) {
               icon="locate"
               iconColor="blue"
               kind="floating"
-              onPress={async () => goTo((await area.returnToUser()) ?? circle)}
+              onPress={() => area.returnToUser(goTo)}
             />
             {props.action}
           </>

@@ -1,6 +1,7 @@
 import {useMemo, useRef, useState} from 'react';
-import type {Point} from '../../../contract/geo';
+import {distanceMetres, type Point} from '../../../contract/geo';
 import type {MapRegion} from '../../services/ports/maps';
+import {JITTER_M} from '../places/deviceLocation';
 import {useOrigin} from '../places/useOrigin';
 
 interface Framing extends Point {
@@ -14,7 +15,9 @@ export function useSearchArea() {
   const [moved, setMoved] = useState<{from: Point | null; to: Point}>();
   const [region, setRegion] = useState<MapRegion>();
   const framed = useRef<Framing>(undefined);
-  const centre = moved && moved.from === origin ? moved.to : origin;
+  // An area that the user chose holds while they travel, but not past their next choice of place.
+  const chosen = source === 'device' ? null : origin;
+  const centre = moved?.from === chosen ? moved.to : origin;
   const canLocate = status === 'found' || status === 'locating';
   const here = source === 'device' && canLocate ? origin : null;
   const mapCentre = useMemo(
@@ -34,12 +37,17 @@ export function useSearchArea() {
     setRegion,
     /** The results that the map last fitted itself to. */
     framed,
-    searchMapCentre: () => mapCentre && setMoved({from: origin, to: mapCentre}),
-    /** Searches around the user again, and resolves where that is. */
-    async returnToUser() {
-      const point = (await refresh()) ?? origin;
+    searchMapCentre: () => mapCentre && setMoved({from: chosen, to: mapCentre}),
+    /** Searches around the user again. GPS can take seconds, so it first shows where they last were. */
+    async returnToUser(show: (point: Point) => void) {
       setMoved(undefined);
-      return point;
+      if (origin) {
+        show(origin);
+      }
+      const found = await refresh();
+      if (found && (!origin || distanceMetres(origin, found) > JITTER_M)) {
+        show(found);
+      }
     },
   };
 }

@@ -43,7 +43,9 @@ export function NearbyList({
   return (
     <View style={styles.fill}>
       <View style={styles.top}>
-        <OfflineNotice consequence="This list may be out of date." />
+        {list.query.data && (
+          <OfflineNotice consequence="This list may be out of date." />
+        )}
         {total ? (
           <Inline spread wrap>
             <Text role="heading" variant="heading">

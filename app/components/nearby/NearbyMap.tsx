@@ -1,6 +1,6 @@
 import {hashKey} from '@tanstack/react-query';
 import {omit} from 'es-toolkit';
-import {useRef} from 'react';
+import {useCallback, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Point} from '../../../contract/geo';
 import type {Item} from '../../../contract/items';
@@ -8,8 +8,9 @@ import type {ItemSearch} from '../../../contract/nearby';
 import {MapNote} from '../map/MapNote';
 import {MapStatus} from '../map/MapStatus';
 import {PinMap, type PinMapHandle} from '../map/PinMap';
+import type {Spot} from '../map/spots';
 import type {SearchArea} from '../map/useSearchArea';
-import {NewNearbyPill} from './NewNearbyPill';
+import {NewNearbyPill, type NewNearbyHandle} from './NewNearbyPill';
 import {PostButton} from './PostButton';
 import {SpotItems} from './SpotItems';
 import type {LiveItemMap} from './useItemMap';
@@ -26,6 +27,11 @@ interface Props {
 
 export function NearbyMap({area, search, from, whole, listed}: Props) {
   const map = useRef<PinMapHandle>(null);
+  const pill = useRef<NewNearbyHandle>(null);
+  const markSeen = useCallback(
+    (spot: Spot) => pill.current?.markSeen(spot.bounds),
+    [],
+  );
   const points = useMapPoints(search, whole, area.region);
   const nothingFound = useNothingFound(search.q);
   const isAnswered = Boolean(whole.query.data);
@@ -43,12 +49,14 @@ export function NearbyMap({area, search, from, whole, listed}: Props) {
           <MapStatus query={whole.query} />
           <NewNearbyPill
             key={hashKey([search])}
+            ref={pill}
             onShow={point => map.current?.show(point)}
           />
         </>
       }
       action={<PostButton />}
       note={isAnswered && points.length === 0 && <MapNote {...nothingFound} />}
+      onSpotPress={markSeen}
       renderSpot={spot => (
         <SpotItems spot={spot} search={search} from={from} known={listed} />
       )}

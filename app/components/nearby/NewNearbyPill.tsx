@@ -1,31 +1,55 @@
-import {useState} from 'react';
+import {useImperativeHandle, useState, type Ref} from 'react';
 import {View} from 'react-native';
+import {contains, type Bounds} from '../../../contract/bounds';
 import type {Point} from '../../../contract/geo';
 import {useLiveFrame} from '../../services/live/hooks';
+import {useNow} from '../../services/useNow';
 import {makeStyles, RADIUS, SHADOW, SPACE} from '../../styles';
 import {Inline, Text, Touchable} from '../../ui';
 
 const MOST_COUNTED = 99;
+const NEW_FOR_MS = 5 * 60_000;
 
-/** Counts what neighbours have posted while the map was open. Each tap goes to the latest. */
-export function NewNearbyPill({onShow}: {onShow(point: Point): void}) {
+type Arrival = Point & {id: string; postedAt: number};
+
+export interface NewNearbyHandle {
+  markSeen(bounds: Bounds): void;
+}
+
+interface Props {
+  ref: Ref<NewNearbyHandle>;
+  onShow(point: Point): void;
+}
+
+/** Counts what neighbours have just posted and the user hasn't looked at. Each tap goes to the latest. */
+export function NewNearbyPill({ref, onShow}: Props) {
   const styles = useStyles();
-  const [unseen, setUnseen] = useState<(Point & {id: string})[]>([]);
+  const now = useNow().getTime();
+  const [unseen, setUnseen] = useState<Arrival[]>([]);
 
-  useLiveFrame('item.created', ({item: {id, mine}, to}) => {
+  useImperativeHandle(ref, () => ({
+    markSeen: bounds =>
+      setUnseen(all => all.filter(each => !contains(bounds, each))),
+  }));
+
+  useLiveFrame('item.created', ({item: {id, mine, created_at}, to}) => {
     if (to && !mine) {
-      setUnseen(others => [{id, ...to}, ...others].slice(0, MOST_COUNTED));
+      const arrival = {...to, id, postedAt: Date.parse(created_at)};
+      setUnseen(others => [arrival, ...others].slice(0, MOST_COUNTED));
     }
   });
   useLiveFrame('item.updated', ({item: {id}, to}) =>
     setUnseen(all =>
       all.some(each => each.id === id)
-        ? all.flatMap(each => (each.id === id ? (to ? {id, ...to} : []) : each))
+        ? all.flatMap(each =>
+            each.id === id ? (to ? {...each, ...to} : []) : each,
+          )
         : all,
     ),
   );
 
-  const [latest, ...earlier] = unseen;
+  const news = unseen.filter(({postedAt}) => now - postedAt < NEW_FOR_MS);
+  const [latest, ...earlier] = news;
   return latest ? (
     <Touchable
       style={styles.target}
@@ -36,7 +60,7 @@ export function NewNearbyPill({onShow}: {onShow(point: Point): void}) {
       <Inline style={styles.pill}>
         <View style={styles.dot} />
         <Text aria-live="polite" variant="label" color="surface">
-          {unseen.length} new nearby
+          {news.length} new nearby
         </Text>
       </Inline>
     </Touchable>

@@ -1,6 +1,7 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {useEffect, useMemo} from 'react';
 import type {ItemPage, ItemSearch} from '../../../contract/nearby';
+import {narrow, type Narrowing} from './narrowing';
 import {patchList, rowsOf} from './patchList';
 import {itemListQuery, type ListOrder} from './queries';
 import {useLastAnswer} from './useLastAnswer';
@@ -45,9 +46,13 @@ export function useItemList(
 
 export type LiveItemList = ReturnType<typeof useItemList>;
 
+function narrowPage(page: ItemPage, narrowing: Narrowing): ItemPage {
+  return {...page, items: narrow(page.items, narrowing)};
+}
+
 /** The same, with its first page kept for a warm or offline start. */
 export function useKeptItemList(search: ItemSearch, order: ListOrder) {
-  const [last, keep] = useLastAnswer<ItemPage>('list');
+  const [last, keep] = useLastAnswer('list', search, narrowPage);
   const list = useItemList(
     search,
     order,

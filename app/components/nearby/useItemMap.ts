@@ -6,6 +6,7 @@ import {countItems, type Cluster, type Pin} from '../../../contract/markers';
 import type {ItemMap, ItemSearch} from '../../../contract/nearby';
 import {CATEGORIES} from '../../ui';
 import type {Crowd, MapPin} from '../map/spots';
+import {narrow, type Narrowing} from './narrowing';
 import {patchMap} from './patchMap';
 import {itemMapQuery} from './queries';
 import {useLastAnswer} from './useLastAnswer';
@@ -13,6 +14,13 @@ import {useLiveAnswer} from './useLiveAnswer';
 import {useUnexpired} from './useUnexpired';
 
 const NO_PINS: Pin[] = [];
+
+type KeptMap = ItemMap & {bounds?: Bounds};
+
+/** Nothing is known of what a cluster holds. */
+function narrowMap(map: KeptMap, narrowing: Narrowing): KeptMap {
+  return {...map, pins: narrow(map.pins, narrowing), clusters: []};
+}
 
 function toMapPin(pin: Pin): MapPin {
   const {id, lat, lng, title, thumb_url} = pin;
@@ -37,7 +45,7 @@ export function useItemMap(name: string, search: ItemSearch, enabled = true) {
     patch: (map, frames) => patchMap(map, frames, bounds),
   });
 
-  const [last, keep] = useLastAnswer<ItemMap & {bounds?: Bounds}>(name);
+  const [last, keep] = useLastAnswer(name, search, narrowMap);
   const answer = useMemo(() => data && {...data, bounds}, [data, bounds]);
   useEffect(() => keep(answer), [keep, answer]);
 

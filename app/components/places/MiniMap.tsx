@@ -2,8 +2,9 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import type {Point} from '../../../contract/geo';
 import {APPROXIMATE_RADIUS_M} from '../../../contract/privacyGrid';
 import {useServices} from '../../services/useServices';
-import {useAppearance, useColors} from '../../styles';
+import {useAppearance} from '../../styles';
 import {Icon} from '../../ui';
+import {HomeArea} from '../map/HomeAreas';
 import {regionAround} from '../map/regions';
 import {CentrePin, type PinTone} from './CentrePin';
 
@@ -19,7 +20,6 @@ interface Props {
 
 export function MiniMap({point, approximate, tone = 'action', style}: Props) {
   const {maps} = useServices();
-  const colors = useColors();
   const {lat, lng} = point;
   const reachM = approximate ? REACH_M.approximate : REACH_M.exact;
 
@@ -32,15 +32,7 @@ export function MiniMap({point, approximate, tone = 'action', style}: Props) {
         appearance={useAppearance()}
         accessibilityLabel={approximate ? 'Map of the area' : 'Map of the spot'}
         style={StyleSheet.absoluteFill}>
-        {approximate && (
-          <maps.Circle
-            lat={lat}
-            lng={lng}
-            radiusM={APPROXIMATE_RADIUS_M}
-            fillColor={colors.areaFill}
-            strokeColor={colors.areaStroke}
-          />
-        )}
+        {approximate && <HomeArea lat={lat} lng={lng} />}
       </maps.View>
       {approximate ? (
         <Icon name="home" size={18} color="blue" />
