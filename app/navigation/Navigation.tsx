@@ -3,38 +3,22 @@ import {
   DefaultTheme,
   NavigationContainer,
 } from '@react-navigation/native';
-import {Fragment} from 'react';
-import {useReducedMotion} from 'react-native-reanimated';
+import {FeatureEffects} from '../providers/FeatureEffects';
 import {useAppearance, useColors} from '../styles';
-import {guardScreen} from './CrashBoundary';
-import {features} from './features';
-import {Stack} from './stack';
-import {Tabs} from './Tabs';
+import {Screens} from './Screens';
 import {navigationRef, openWaitingTarget} from './targets';
 
 export function Navigation() {
   const base = useAppearance() === 'dark' ? DarkTheme : DefaultTheme;
-  const theme = {
-    ...base,
-    colors: {...base.colors, background: useColors().ground},
-  };
-  const animation = useReducedMotion() ? 'fade' : 'default';
-  const named = Object.entries(features);
+  const colors = {...base.colors, background: useColors().ground};
   return (
     <NavigationContainer
       ref={navigationRef}
-      theme={theme}
+      theme={{...base, colors}}
       documentTitle={{enabled: false}}
       onReady={openWaitingTarget}>
-      {named.map(([name, {Effects}]) => Effects && <Effects key={name} />)}
-      <Stack.Navigator
-        screenOptions={{headerShown: false, animation}}
-        screenLayout={guardScreen}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        {named.map(([name, {screens}]) => (
-          <Fragment key={name}>{screens}</Fragment>
-        ))}
-      </Stack.Navigator>
+      <FeatureEffects />
+      <Screens />
     </NavigationContainer>
   );
 }

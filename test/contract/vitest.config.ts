@@ -1,5 +1,8 @@
 import {defineProject} from 'vitest/config';
 
 export default defineProject({
-  test: {name: 'contract', setupFiles: '../support/seed.ts'},
+  test: {
+    name: 'contract',
+    setupFiles: `${import.meta.dirname}/../support/seed.ts`,
+  },
 });

@@ -3,7 +3,7 @@ import {defineProject} from 'vitest/config';
 export default defineProject({
   test: {
     name: 'server',
-    setupFiles: '../support/seed.ts',
+    setupFiles: `${import.meta.dirname}/../support/seed.ts`,
     // Each file has its own server and database, so they can share loaded modules.
     isolate: false,
     testTimeout: 60_000,

@@ -1,11 +1,8 @@
 import {useQueryClient} from '@tanstack/react-query';
-import type {AppFeature} from '../../navigation/feature';
-import {Stack} from '../../navigation/stack';
 import {useLiveFrame} from '../../services/live/hooks';
-import {CommentsScreen} from './CommentsScreen';
 import {refreshComments, storeNewComment} from './queries';
 
-function CommentEffects() {
+export function CommentEffects() {
   const queryClient = useQueryClient();
   useLiveFrame('comment.created', ({comment}) =>
     storeNewComment(queryClient, comment),
@@ -19,8 +16,3 @@ function CommentEffects() {
   );
   return null;
 }
-
-export const comments: AppFeature = {
-  Effects: CommentEffects,
-  screens: <Stack.Screen name="Comments" component={CommentsScreen} />,
-};
