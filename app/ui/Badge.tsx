@@ -15,7 +15,7 @@ export function Badge({label, icon, tone = 'neutral', solid}: BadgeProps) {
   const {surface, ink} = useControlLook(solid ? 'solid' : 'tinted', tone);
   return (
     <View style={[styles.badge, surface]}>
-      {icon && <Icon name={icon} size={13} color={ink} />}
+      {icon && <Icon name={icon} size={13} color={ink} grows />}
       <Text variant="tag" color={ink}>
         {label}
       </Text>

@@ -43,7 +43,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        icon && <Icon name={icon} size={small ? 17 : 20} color={ink} />
+        icon && <Icon name={icon} size={small ? 17 : 20} color={ink} grows />
       )}
       <Text variant={small ? 'label' : 'heading'} color={ink} centred>
         {label}
@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 7,
+    maxWidth: '100%',
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.pill,

@@ -40,7 +40,7 @@ export function Chip({
       {...props}
       style={[styles.target, style]}>
       <View style={[styles.pill, {paddingHorizontal}, surface]}>
-        {icon && <Icon name={icon} size={snug ? 13 : 15} color={ink} />}
+        {icon && <Icon name={icon} size={snug ? 13 : 15} color={ink} grows />}
         <Text variant="label" color={ink} numberOfLines={1}>
           {label}
         </Text>

@@ -4,6 +4,7 @@ import {Button} from './Button';
 import {useControlLook} from './controlLook';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
+import {useLargeText} from './textSize';
 
 interface Props {
   icon: IconName;
@@ -22,11 +23,14 @@ export function EmptyState({
   action,
 }: Props) {
   const {surface, ink} = useControlLook('tinted', tone);
+  const large = useLargeText();
   return (
     <View style={styles.state}>
-      <View style={[styles.disc, surface]}>
-        <Icon name={icon} size={38} color={ink} />
-      </View>
+      {!large && (
+        <View style={[styles.disc, surface]}>
+          <Icon name={icon} size={38} color={ink} />
+        </View>
+      )}
       <Text role="heading" variant="title" centred>
         {title}
       </Text>

@@ -14,7 +14,7 @@ export function FieldError({message}: {message?: string}) {
   }, [message]);
   return message ? (
     <Inline role="alert" gap={SPACE.xs}>
-      <Icon name="alert-circle" size={15} color="danger" />
+      <Icon name="alert-circle" size={15} color="danger" grows />
       <Text variant="detail" color="danger">
         {message}
       </Text>

@@ -2,6 +2,7 @@ import type {Ref} from 'react';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {makeStyles, TARGET, TYPE, useColors} from '../styles';
 import {Text} from './Text';
+import {useMostGrowth} from './textSize';
 
 const MOST_LINES = 6;
 
@@ -29,7 +30,7 @@ export function Input({label, ...props}: InputProps) {
       )}
       <TextInput
         aria-label={label}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={useMostGrowth()}
         placeholderTextColor={colors.muted}
         selectionColor={colors.action}
         {...props}

@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {textLength} from '../../contract/text';
 import {Text} from './Text';
+import {PINNED_GROWTH} from './textSize';
 
 interface Props {
   value: string;
@@ -16,6 +17,7 @@ export function LengthCounter({value, max, from = 1}: Props) {
     <Text
       variant="detail"
       color={length > max ? 'danger' : 'muted'}
+      maxFontSizeMultiplier={PINNED_GROWTH}
       style={styles.counter}>
       {`${length}/${max}`}
     </Text>

@@ -2,7 +2,9 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SPACE} from '../styles';
 import {Icon, type IconName} from './Icon';
+import {Inline} from './Inline';
 import {Text} from './Text';
+import {useLargeText} from './textSize';
 import {Touchable, type TouchableProps} from './Touchable';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
@@ -28,6 +30,18 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const color = destructive ? 'danger' : 'text';
+  const valueBeneath = useLargeText() && props.role !== 'switch';
+  const value =
+    typeof trailing === 'string' ? (
+      <Text
+        color="muted"
+        numberOfLines={1}
+        style={!valueBeneath && styles.value}>
+        {trailing}
+      </Text>
+    ) : (
+      trailing
+    );
   return (
     <Touchable {...props} style={[styles.row, style]}>
       {icon && <Icon name={icon} size={22} color={color} />}
@@ -40,14 +54,9 @@ export function ListRow({
             {hint}
           </Text>
         ) : null}
+        {valueBeneath && <Inline>{value}</Inline>}
       </View>
-      {typeof trailing === 'string' ? (
-        <Text color="muted" numberOfLines={1} style={styles.value}>
-          {trailing}
-        </Text>
-      ) : (
-        trailing
-      )}
+      {!valueBeneath && value}
       {chevron && <Icon name="chevron-forward" size={17} color="muted" />}
     </Touchable>
   );

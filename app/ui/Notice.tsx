@@ -6,6 +6,7 @@ import {useControlLook} from './controlLook';
 import {Icon, type IconName} from './Icon';
 import {Inline} from './Inline';
 import {Text} from './Text';
+import {useLargeText} from './textSize';
 
 interface Props {
   message: string;
@@ -18,10 +19,14 @@ interface Props {
 /** A tinted line that explains a state, with the way out of it if there is one. */
 export function Notice({message, icon, tone = 'amber', action, style}: Props) {
   const {surface, ink} = useControlLook('tinted', tone);
+  const large = useLargeText();
   return (
-    <Inline role="status" style={[styles.notice, surface, style]}>
+    <Inline role="status" wrap={large} style={[styles.notice, surface, style]}>
       <Icon name={icon} size={18} color={ink} />
-      <Text variant="detail" color={ink} style={styles.message}>
+      <Text
+        variant="detail"
+        color={ink}
+        style={[styles.message, large && styles.wholeLine]}>
         {message}
       </Text>
       {action && <Button {...action} kind="plain" tone={tone} small />}
@@ -44,6 +49,12 @@ export function OfflineNotice(props: {
 }
 
 const styles = StyleSheet.create({
-  notice: {paddingHorizontal: SPACE.md, borderRadius: RADIUS.field},
+  notice: {
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.field,
+  },
   message: {flex: 1, paddingVertical: 10},
+  wholeLine: {minWidth: '80%'},
 });

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, SPACE} from '../styles';
+import {Pinned} from './textSize';
 
 export const ShrinksForKeyboard = createContext(false);
 
@@ -31,7 +32,9 @@ export function Screen({header, footer, plain, children}: Props) {
         <ShrinksForKeyboard value={shrinks}>{children}</ShrinksForKeyboard>
       </View>
       {footer ? (
-        <View style={[styles.footer, {paddingBottom}]}>{footer}</View>
+        <View style={[styles.footer, {paddingBottom}]}>
+          <Pinned>{footer}</Pinned>
+        </View>
       ) : null}
     </KeyboardAvoidingView>
   );

@@ -4,6 +4,7 @@ import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Inline} from './Inline';
 import {Input, type InputProps} from './Input';
+import {PINNED_GROWTH} from './textSize';
 
 interface Props extends InputProps {
   /** For a field over a map. */
@@ -22,6 +23,7 @@ export function SearchField({floating, style, ...input}: Props) {
         placeholder={input.label}
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={PINNED_GROWTH}
         {...input}
       />
       {input.value ? (

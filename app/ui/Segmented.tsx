@@ -2,6 +2,7 @@ import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {makeStyles, RADIUS, SHADOW, SPACE} from '../styles';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
+import {PINNED_GROWTH} from './textSize';
 import {Touchable} from './Touchable';
 
 interface Props<Value> {
@@ -46,7 +47,10 @@ export function Segmented<Value extends string>(props: Props<Value>) {
               {option.icon ? (
                 <Icon name={option.icon} color={color} />
               ) : (
-                <Text variant="label" color={color} maxFontSizeMultiplier={1.4}>
+                <Text
+                  variant="label"
+                  color={color}
+                  maxFontSizeMultiplier={PINNED_GROWTH}>
                   {option.label}
                 </Text>
               )}

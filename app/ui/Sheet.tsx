@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, RADIUS, SPACE} from '../styles';
 import {useModalTurn} from './modalTurn';
 import {SheetHeader} from './SheetHeader';
+import {Pinned, Unpinned} from './textSize';
 import {Toasts} from './toasts';
 
 const SLIDE_MS = 220;
@@ -68,16 +69,22 @@ export function Sheet(props: Props) {
         onAccessibilityEscape={onClose}>
         <SheetHeader title={title} trailing={trailing} onClose={onClose} />
         {tall ? (
-          <View style={styles.fill}>{children}</View>
+          <View style={styles.fill}>
+            <Pinned>{children}</Pinned>
+          </View>
         ) : (
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}>
-            {children}
+            <Unpinned>{children}</Unpinned>
           </ScrollView>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <Pinned>{footer}</Pinned>
+          </View>
+        ) : null}
       </View>
       {shown && <Toasts />}
     </Modal>

@@ -4,6 +4,7 @@ import {makeStyles, RADIUS, SPACE} from '../styles';
 import {IconButton} from './IconButton';
 import {Inline} from './Inline';
 import {Text} from './Text';
+import {PINNED_GROWTH} from './textSize';
 
 const DRAG_STARTS_AT = 8;
 const DRAG_CLOSES_AT = 40;
@@ -35,7 +36,7 @@ export function SheetHeader({title, trailing, onClose}: Props) {
           role="heading"
           variant="title"
           numberOfLines={3}
-          maxFontSizeMultiplier={1.4}>
+          maxFontSizeMultiplier={PINNED_GROWTH}>
           {title}
         </Text>
         {trailing ?? (

@@ -19,7 +19,7 @@ export function TabHeader({title, trailing, children}: Props) {
         <Text
           role="heading"
           variant="display"
-          maxFontSizeMultiplier={1.2}
+
           style={styles.title}>
           {title}
         </Text>

@@ -1,5 +1,9 @@
 import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
 import {TYPE, useColors, type ColorName, type TypeVariant} from '../styles';
+import {useMostGrowth} from './textSize';
+
+/** Titles grow less than small print, as iOS’s own do. */
+const LARGEST_FONT_SIZE = 36;
 
 interface Props extends TextProps {
   variant?: TypeVariant;
@@ -17,9 +21,13 @@ export function Text({
   ...props
 }: Props) {
   const colors = useColors();
+  const mostGrowth = Math.min(
+    useMostGrowth(),
+    LARGEST_FONT_SIZE / TYPE[variant].fontSize,
+  );
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={mostGrowth}
       {...props}
       style={[
         styles.base,

@@ -1,33 +1,17 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import type {LengthLimit} from '../../contract/text';
 import {makeStyles, RADIUS, SPACE} from '../styles';
 import {FieldError} from './FieldError';
-import {Inline} from './Inline';
-import {Input, type InputProps} from './Input';
-import {LengthCounter} from './LengthCounter';
-import {Text} from './Text';
+import {LabelledInput, type LabelledInputProps} from './LabelledInput';
 
-interface Props extends Omit<InputProps, 'onFocus' | 'onBlur'> {
-  /** Shows a counter. */
-  limit?: LengthLimit;
+interface Props extends Omit<LabelledInputProps, 'onFocus' | 'onBlur'> {
   error?: string;
   onBlur?(): void;
 }
 
-/** The label sits before one line of text, or above several. */
-export function TextField({limit, error, onBlur, ...input}: Props) {
+export function TextField({error, onBlur, ...input}: Props) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
-  const label = (
-    <Text
-      aria-hidden
-      variant={input.multiline ? 'detail' : 'body'}
-      color="muted"
-      style={input.multiline && styles.labelAbove}>
-      {input.label}
-    </Text>
-  );
   return (
     <View style={styles.field}>
       <View
@@ -36,19 +20,14 @@ export function TextField({limit, error, onBlur, ...input}: Props) {
           focused && styles.focused,
           !!error && styles.wrong,
         ]}>
-        {input.multiline && label}
-        <Inline>
-          {!input.multiline && label}
-          <Input
-            {...input}
-            onFocus={() => setFocused(true)}
-            onBlur={() => {
-              setFocused(false);
-              onBlur?.();
-            }}
-          />
-          {limit && <LengthCounter value={input.value} max={limit.max} />}
-        </Inline>
+        <LabelledInput
+          {...input}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
+        />
       </View>
       <FieldError message={error} />
     </View>
@@ -66,5 +45,4 @@ const useStyles = makeStyles(colors => ({
   },
   focused: {borderColor: colors.action},
   wrong: {borderColor: colors.danger},
-  labelAbove: {marginTop: SPACE.sm, marginBottom: -SPACE.sm},
 }));

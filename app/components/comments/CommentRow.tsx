@@ -4,7 +4,15 @@ import type {Comment} from '../../../contract/comments';
 import {nameOf} from '../../../contract/posts';
 import {formatAgo} from '../../format/time';
 import {SPACE} from '../../styles';
-import {Avatar, Badge, Icon, Inline, Text, Touchable} from '../../ui';
+import {
+  Avatar,
+  Badge,
+  Icon,
+  Inline,
+  Text,
+  Touchable,
+  useLargeText,
+} from '../../ui';
 
 const OWNER_TAGS = {item: 'Giver', event: 'Host'};
 
@@ -17,6 +25,7 @@ interface Props {
 export function CommentRow({comment, now, trailing}: Props) {
   // An id, because a list reuses the row for other comments.
   const [unfoldedId, setUnfoldedId] = useState<string>();
+  const large = useLargeText();
 
   if (comment.folded && unfoldedId !== comment.id) {
     return (
@@ -40,7 +49,7 @@ export function CommentRow({comment, now, trailing}: Props) {
     <View style={styles.row}>
       <Avatar person={comment.author} />
       <View style={styles.words}>
-        <Inline gap={SPACE.xs}>
+        <Inline gap={SPACE.xs} wrap={large}>
           <Text variant="label" numberOfLines={1}>
             {nameOf(comment.author)}
           </Text>

@@ -61,8 +61,8 @@ export function CommentsCard({post, open, mine}: Props) {
           (mine || post.type === 'event') &&
           styles.bare,
       ]}>
-      <Inline spread>
-        <Text role="heading" strong>
+      <Inline spread wrap gap={0}>
+        <Text role="heading" strong style={styles.heading}>
           {total > 0 ? countOf(total, 'comment') : 'Comments'}
         </Text>
         <Button
@@ -95,6 +95,7 @@ export function CommentsCard({post, open, mine}: Props) {
 
 const styles = StyleSheet.create({
   card: {paddingTop: 0, paddingBottom: SPACE.sm},
+  heading: {paddingVertical: SPACE.sm, paddingRight: SPACE.sm},
   bare: {paddingBottom: 0},
   earlier: {alignSelf: 'flex-start', marginVertical: -SPACE.sm},
   loading: {padding: SPACE.md},

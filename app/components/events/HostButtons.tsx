@@ -4,7 +4,7 @@ import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import type {LocalEvent} from '../../../contract/events';
 import {api} from '../../services/api/client';
 import {useOnline} from '../../services/useOnline';
-import {Button, confirm, Inline, showToast} from '../../ui';
+import {Button, Columns, confirm, showToast} from '../../ui';
 import {useStoreEvent} from './queries';
 
 interface Props {
@@ -39,7 +39,7 @@ export function HostButtons({event, style}: Props) {
   }
 
   return (
-    <Inline style={style}>
+    <Columns style={style}>
       <Button
         label="Edit"
         icon="create-outline"
@@ -58,7 +58,7 @@ export function HostButtons({event, style}: Props) {
         style={styles.button}
         onPress={askToCancel}
       />
-    </Inline>
+    </Columns>
   );
 }
 

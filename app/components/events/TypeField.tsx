@@ -2,13 +2,14 @@ import {useController} from 'react-hook-form';
 import {View} from 'react-native';
 import {EVENT_TYPE_LABELS, eventTypeSchema} from '../../../contract/events';
 import {makeStyles, RADIUS, SPACE} from '../../styles';
-import {FieldError, Icon, Text, Touchable} from '../../ui';
+import {FieldError, Icon, Text, Touchable, useLargeText} from '../../ui';
 import {FieldAnchor} from '../posts/FieldAnchor';
 import type {EventFormValues} from './eventForm';
 import {EVENT_LOOKS} from './eventKinds';
 
 export function TypeField() {
   const styles = useStyles();
+  const large = useLargeText();
   const {field, fieldState} = useController<EventFormValues, 'type'>({
     name: 'type',
   });
@@ -24,7 +25,11 @@ export function TypeField() {
               key={type}
               role="radio"
               aria-checked={chosen}
-              style={[styles.tile, chosen && styles.chosen]}
+              style={[
+                styles.tile,
+                large && styles.wide,
+                chosen && styles.chosen,
+              ]}
               onPress={() => field.onChange(type)}>
               <Icon
                 name={chosen ? 'checkmark-circle' : icon}
@@ -55,5 +60,6 @@ const useStyles = makeStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  wide: {flexBasis: '100%'},
   chosen: {borderColor: colors.action, backgroundColor: colors.actionTint},
 }));

@@ -14,7 +14,7 @@ interface Props {
 export function ChoiceGroup({title, single, trailing, children}: Props) {
   return (
     <View style={styles.group}>
-      <Inline spread>
+      <Inline spread wrap gap={2}>
         <Text role="heading" variant="heading">
           {title}
         </Text>

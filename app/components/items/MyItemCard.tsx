@@ -5,7 +5,7 @@ import type {Item} from '../../../contract/items';
 import {useNow} from '../../services/useNow';
 import {useOnline} from '../../services/useOnline';
 import {SPACE} from '../../styles';
-import {Button, Card, Inline, Touchable} from '../../ui';
+import {Button, Card, Columns, Touchable} from '../../ui';
 import {ItemSummary} from './ItemSummary';
 import {useMarkTaken} from './useMarkTaken';
 import {useOpenItem} from './useOpenItem';
@@ -16,7 +16,7 @@ function ActiveActions({item}: {item: Item}) {
   const extend = useExtend();
   const button = {small: true, disabled: !useOnline(), style: styles.button};
   return (
-    <Inline>
+    <Columns>
       <Button
         {...button}
         label="Mark taken"
@@ -35,7 +35,7 @@ function ActiveActions({item}: {item: Item}) {
           onPress={() => extend.mutate(item.id)}
         />
       )}
-    </Inline>
+    </Columns>
   );
 }
 

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SPACE} from '../../styles';
+import {Pinned} from '../../ui';
 
 interface Props {
   notices: ReactNode;
@@ -12,15 +13,17 @@ interface Props {
 /** Lays controls over a map, and lets touches between them through to it. */
 export function MapOverlay({notices, buttons, card, onCardHeight}: Props) {
   return (
-    <View style={[styles.clear, styles.fill]}>
-      <View style={[styles.clear, styles.notices]}>{notices}</View>
-      <View style={[styles.clear, styles.buttons]}>{buttons}</View>
-      <View
-        style={[styles.clear, styles.card]}
-        onLayout={event => onCardHeight(event.nativeEvent.layout.height)}>
-        {card}
+    <Pinned>
+      <View style={[styles.clear, styles.fill]}>
+        <View style={[styles.clear, styles.notices]}>{notices}</View>
+        <View style={[styles.clear, styles.buttons]}>{buttons}</View>
+        <View
+          style={[styles.clear, styles.card]}
+          onLayout={event => onCardHeight(event.nativeEvent.layout.height)}>
+          {card}
+        </View>
       </View>
-    </View>
+    </Pinned>
   );
 }
 

@@ -2,7 +2,13 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {TEXT_LIMITS} from '../../../contract/limits';
 import {makeStyles, SPACE} from '../../styles';
-import {Inline, MapListSwitch, SearchField, type MapOrList} from '../../ui';
+import {
+  Inline,
+  MapListSwitch,
+  Pinned,
+  SearchField,
+  type MapOrList,
+} from '../../ui';
 import {FilterBar} from '../filters/FilterBar';
 import {LocationBanner} from '../places/LocationBanner';
 import {StatusBarHaze} from '../posts/StatusBarHaze';
@@ -22,23 +28,25 @@ export function NearbyHeader({view, floating, keywords, ...props}: Props) {
   return (
     <View style={[styles.header, !floating && styles.band, {paddingTop}]}>
       {floating && <StatusBarHaze />}
-      <Inline style={styles.searchRow}>
-        <SearchField
-          label="Search free things"
-          value={keywords}
-          maxLength={TEXT_LIMITS.keywords.max}
-          floating={floating}
-          style={styles.field}
-          onChangeText={props.onKeywordsChange}
-        />
-        <MapListSwitch
-          value={view}
-          floating={floating}
-          onChange={props.onViewChange}
-        />
-      </Inline>
-      <FilterBar floating={floating} />
-      <LocationBanner style={styles.banner} />
+      <Pinned>
+        <Inline style={styles.searchRow}>
+          <SearchField
+            label="Search free things"
+            value={keywords}
+            maxLength={TEXT_LIMITS.keywords.max}
+            floating={floating}
+            style={styles.field}
+            onChangeText={props.onKeywordsChange}
+          />
+          <MapListSwitch
+            value={view}
+            floating={floating}
+            onChange={props.onViewChange}
+          />
+        </Inline>
+        <FilterBar floating={floating} />
+        <LocationBanner style={styles.banner} />
+      </Pinned>
     </View>
   );
 }

@@ -38,7 +38,7 @@ export function PlaceField({shown, error, ...input}: Props) {
         onPress={() => setPicking(true)}>
         <Icon name={row.icon} size={22} color={row.tone} />
         <View style={styles.words}>
-          <Text strong numberOfLines={2}>
+          <Text strong numberOfLines={3}>
             {row.label}
           </Text>
           <Text variant="detail" color="muted">

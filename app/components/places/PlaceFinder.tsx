@@ -1,7 +1,7 @@
 import {Keyboard, StyleSheet, View} from 'react-native';
 import type {Suggestion} from '../../../contract/places';
 import {makeStyles, SPACE} from '../../styles';
-import {ListRow, SearchField} from '../../ui';
+import {ListRow, Pinned, SearchField} from '../../ui';
 import type {PinTone} from './CentrePin';
 import {PickerMap} from './PickerMap';
 import {SuggestionList} from './SuggestionList';
@@ -47,7 +47,9 @@ export function PlaceFinder({pin, tone, search, onSearch}: Props) {
       />
       <View style={styles.fill}>
         <View aria-hidden={searching} style={styles.fill}>
-          <PickerMap pin={pin} tone={tone} />
+          <Pinned>
+            <PickerMap pin={pin} tone={tone} />
+          </Pinned>
         </View>
         {searching && (
           <View style={[StyleSheet.absoluteFill, styles.suggestions]}>

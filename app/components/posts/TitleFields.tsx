@@ -4,7 +4,13 @@ import {useController} from 'react-hook-form';
 import {View} from 'react-native';
 import {TEXT_LIMITS} from '../../../contract/limits';
 import {makeStyles, RADIUS, SPACE} from '../../styles';
-import {FieldError, Inline, Input, LengthCounter, Text} from '../../ui';
+import {
+  FieldError,
+  Inline,
+  Input,
+  LabelledInput,
+  LengthCounter,
+} from '../../ui';
 
 type Values = Record<'title' | 'description' | 'note', string>;
 
@@ -35,20 +41,14 @@ export function TitleFields({titlePlaceholder, name = 'description'}: Props) {
     <View style={styles.fields}>
       <View
         style={[styles.box, focused && styles.focused, wrong && styles.wrong]}>
-        <Inline style={styles.title}>
-          <Text aria-hidden color="muted">
-            Title
-          </Text>
-          <Input
+        <View style={styles.title}>
+          <LabelledInput
             {...inputOf(title)}
+            limit={TEXT_LIMITS.title}
             placeholder={titlePlaceholder}
             enterKeyHint="done"
           />
-          <LengthCounter
-            value={title.field.value}
-            max={TEXT_LIMITS.title.max}
-          />
-        </Inline>
+        </View>
         <Inline>
           <Input
             {...inputOf(more)}

@@ -2,7 +2,15 @@ import {View} from 'react-native';
 import type {Impact} from '../../../contract/account';
 import {countOf} from '../../format/words';
 import {makeStyles, RADIUS, SPACE} from '../../styles';
-import {CATEGORIES, Icon, Inline, Picture, Text, Thumbnail} from '../../ui';
+import {
+  CATEGORIES,
+  Icon,
+  Inline,
+  Picture,
+  Text,
+  Thumbnail,
+  useLargeText,
+} from '../../ui';
 
 function Rehomed({impact}: {impact: Impact}) {
   const styles = useStyles();
@@ -33,6 +41,7 @@ function Rehomed({impact}: {impact: Impact}) {
 
 export function ImpactCard({impact}: {impact: Impact}) {
   const styles = useStyles();
+  const large = useLargeText();
   return (
     <Inline style={styles.card}>
       <View style={styles.words}>
@@ -55,7 +64,7 @@ export function ImpactCard({impact}: {impact: Impact}) {
           </>
         )}
       </View>
-      <Picture name="globe" size={96} />
+      {!large && <Picture name="globe" size={96} />}
     </Inline>
   );
 }

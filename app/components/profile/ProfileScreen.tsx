@@ -35,11 +35,7 @@ export function ProfileScreen() {
             <Avatar person={me} size={68} />
           </View>
           <View style={styles.who}>
-            <Text
-              role="heading"
-              variant="display"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.2}>
+            <Text role="heading" variant="display" numberOfLines={2}>
               {me.display_name}
             </Text>
             <Text color="muted">{`Joined ${formatIn(clock.timeZone(), me.created_at, 'MMMM y')}`}</Text>

@@ -44,7 +44,7 @@ function BlockRow({block}: {block: Block}) {
   });
   return (
     <Card>
-      <Inline gap={SPACE.md}>
+      <Inline wrap gap={SPACE.md}>
         <Avatar person={block.person} size={44} />
         <View style={styles.words}>
           <Text variant="heading">{name}</Text>
@@ -96,4 +96,6 @@ export function BlockedPeopleScreen() {
   );
 }
 
-const styles = StyleSheet.create({words: {flex: 1}});
+const styles = StyleSheet.create({
+  words: {flex: 1, minWidth: '40%', alignItems: 'flex-start'},
+});

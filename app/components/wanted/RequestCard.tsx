@@ -45,7 +45,11 @@ export function RequestCard({request, origin}: Props) {
       </Touchable>
       <Inline wrap gap={SPACE.xs} style={styles.foot}>
         <View style={styles.facts}>
-          <Text variant="detail" color="muted" numberOfLines={1}>
+          <Text
+            variant="detail"
+            color="muted"
+            numberOfLines={1}
+            style={styles.seeker}>
             <Text variant="detail" strong>
               {nameOf(request.poster)}
             </Text>
@@ -68,4 +72,6 @@ const styles = StyleSheet.create({
   card: {padding: SPACE.md, paddingBottom: SPACE.sm, gap: 2},
   foot: {marginLeft: WORDS_INDENT},
   facts: {flex: 1, minWidth: 120},
+  // A right-to-left name would otherwise turn the whole line round.
+  seeker: {writingDirection: 'ltr'},
 });

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {WantedRequest} from '../../../contract/requests';
 import {SPACE} from '../../styles';
-import {CATEGORIES, Text, Thumbnail} from '../../ui';
+import {CATEGORIES, Text, Thumbnail, useLargeText} from '../../ui';
 
 const TILE = 48;
 
@@ -19,12 +19,15 @@ interface Props {
 }
 
 export function RequestSummary({request, corner, whole, children}: Props) {
+  const large = useLargeText();
   return (
     <View style={styles.row}>
       <Thumbnail icon={CATEGORIES[request.category].icon} size={TILE} />
       <View style={styles.words}>
-        <View style={styles.row}>
-          <Text variant="heading" style={styles.title}>
+        <View style={[styles.row, large && styles.wraps]}>
+          <Text
+            variant="heading"
+            style={[styles.title, large && styles.wholeLine]}>
             {request.title}
           </Text>
           {corner}
@@ -44,4 +47,6 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md},
   words: {flex: 1, gap: 3},
   title: {flex: 1, minWidth: 0},
+  wraps: {flexWrap: 'wrap', rowGap: SPACE.xs},
+  wholeLine: {minWidth: '80%'},
 });

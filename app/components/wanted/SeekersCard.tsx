@@ -31,13 +31,13 @@ export function SeekersCard({item}: {item: Item}) {
         </Text>
       </Inline>
       {shown.map(request => (
-        <Inline key={request.id}>
+        <Inline key={request.id} wrap>
           <Avatar person={request.poster} />
           <View style={styles.words}>
             <Text strong numberOfLines={2}>
               {request.title}
             </Text>
-            <Text variant="detail" color="muted">
+            <Text variant="detail" color="muted" style={styles.seeker}>
               {dotted(
                 nameOf(request.poster),
                 formatDistance(distanceMetres(item, request), true),
@@ -65,4 +65,9 @@ export function SeekersCard({item}: {item: Item}) {
   );
 }
 
-const styles = StyleSheet.create({card: {gap: SPACE.sm}, words: {flex: 1}});
+const styles = StyleSheet.create({
+  card: {gap: SPACE.sm},
+  words: {flex: 1, minWidth: '42%'},
+  // A right-to-left name would otherwise turn the whole line round.
+  seeker: {writingDirection: 'ltr'},
+});

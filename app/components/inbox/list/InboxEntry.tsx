@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {nameOf} from '../../../../contract/posts';
 import {makeStyles, RADIUS, SPACE} from '../../../styles';
-import {Avatar, Inline, Text} from '../../../ui';
+import {Avatar, Inline, Text, useLargeText} from '../../../ui';
 import {PostStrip} from '../PostStrip';
 import {PostStateBadge, PostThumbnail, postTitleOf} from '../PostSummary';
 import {postOf} from '../queries';
@@ -16,6 +16,7 @@ export function InboxEntry({row, moments}: {row: InboxRow; moments: Moments}) {
   const {type, thread, endsGroup} = row;
   const styles = useStyles();
   const navigation = useNavigation();
+  const large = useLargeText();
   const when = thread.last_message_at
     ? moments.brief(thread.last_message_at)
     : '';
@@ -43,7 +44,7 @@ export function InboxEntry({row, moments}: {row: InboxRow; moments: Moments}) {
           title={postTitleOf(thread)}
           when={when}
           leading={<PostThumbnail thread={thread} size={48} />}>
-          <Inline gap={6} style={styles.person}>
+          <Inline gap={6} wrap={large} style={styles.person}>
             <Avatar person={thread.person} size={20} />
             <Text variant="detail" numberOfLines={1}>
               {nameOf(thread.person)}

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {summaryOf} from '../../../../contract/messages';
 import type {Thread} from '../../../../contract/threads';
 import {SPACE} from '../../../styles';
-import {CountBadge, Inline, Text, Touchable} from '../../../ui';
+import {CountBadge, Inline, Text, Touchable, useLargeText} from '../../../ui';
 import {useShowThread} from '../useOpenThread';
 
 interface Props {
@@ -17,6 +17,8 @@ interface Props {
 
 export function ThreadRow({thread, leading, title, when, children}: Props) {
   const showThread = useShowThread();
+  const large = useLargeText();
+  const lines = large ? 2 : 1;
   const unread = thread.unread_count > 0;
   return (
     <Touchable
@@ -25,8 +27,8 @@ export function ThreadRow({thread, leading, title, when, children}: Props) {
       onPress={() => showThread(thread)}>
       {leading}
       <View style={styles.words}>
-        <Inline spread>
-          <Text strong numberOfLines={1}>
+        <Inline spread wrap={large}>
+          <Text strong numberOfLines={lines}>
             {title}
           </Text>
           <Text
@@ -38,7 +40,7 @@ export function ThreadRow({thread, leading, title, when, children}: Props) {
         </Inline>
         {children}
         <Inline spread style={styles.latest}>
-          <Text color={unread ? 'text' : 'muted'} numberOfLines={1}>
+          <Text color={unread ? 'text' : 'muted'} numberOfLines={lines}>
             {thread.last_message && summaryOf(thread.last_message)}
           </Text>
           <CountBadge count={thread.unread_count} />

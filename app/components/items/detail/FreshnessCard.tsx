@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import type {ItemDetail} from '../../../../contract/items';
 import {useOnline} from '../../../services/useOnline';
 import {SPACE} from '../../../styles';
-import {Button, Card, Inline, showToast} from '../../../ui';
+import {Button, Card, Columns, showToast} from '../../../ui';
 import {Freshness} from '../Freshness';
 import {useItemAction} from '../useItemAction';
 
@@ -28,7 +28,7 @@ export function FreshnessCard({item, now}: {item: ItemDetail; now: Date}) {
           <Freshness item={item} now={now} />
         </View>
       )}
-      <Inline>
+      <Columns>
         <Button
           {...button}
           label="Still there"
@@ -49,7 +49,7 @@ export function FreshnessCard({item, now}: {item: ItemDetail; now: Date}) {
             onPress={() => gone.mutate(item.id)}
           />
         )}
-      </Inline>
+      </Columns>
     </Card>
   );
 }

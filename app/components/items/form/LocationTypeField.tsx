@@ -6,7 +6,15 @@ import {
   type LocationType,
 } from '../../../../contract/items';
 import {makeStyles, RADIUS, SPACE, useColors} from '../../../styles';
-import {confirm, FieldError, Icon, Inline, Text, Touchable} from '../../../ui';
+import {
+  Columns,
+  confirm,
+  FieldError,
+  Icon,
+  Inline,
+  Text,
+  Touchable,
+} from '../../../ui';
 import {FieldAnchor} from '../../posts/FieldAnchor';
 import {lifeOf, LOCATION_TYPES} from '../labels';
 import type {ItemValues} from './itemValues';
@@ -75,7 +83,6 @@ function Choice({
 
 /** `edited` is the item as it stands, when the form is an edit. */
 export function LocationTypeField({edited}: {edited?: Item}) {
-  const styles = useStyles();
   const {field, fieldState} = useController<ItemValues, 'location_type'>({
     name: 'location_type',
   });
@@ -93,7 +100,7 @@ export function LocationTypeField({edited}: {edited?: Item}) {
   return (
     <FieldAnchor ref={field.ref}>
       <Text variant="label">{QUESTION}</Text>
-      <View role="radiogroup" aria-label={QUESTION} style={styles.choices}>
+      <Columns role="radiogroup" aria-label={QUESTION}>
         {locationTypeSchema.options.map(type => (
           <Choice
             key={type}
@@ -102,14 +109,13 @@ export function LocationTypeField({edited}: {edited?: Item}) {
             onPress={() => choose(type)}
           />
         ))}
-      </View>
+      </Columns>
       <FieldError message={fieldState.error?.message} />
     </FieldAnchor>
   );
 }
 
 const useStyles = makeStyles(colors => ({
-  choices: {flexDirection: 'row', gap: SPACE.sm},
   choice: {
     flex: 1,
     gap: 3,

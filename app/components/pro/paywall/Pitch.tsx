@@ -11,10 +11,10 @@ export function Pitch() {
         <Text
           role="heading"
           variant="display"
-          maxFontSizeMultiplier={1.4}
+
           centred>
           Kerbfind{' '}
-          <Text variant="display" color="action" maxFontSizeMultiplier={1.4}>
+          <Text variant="display" color="action">
             Pro
           </Text>
         </Text>

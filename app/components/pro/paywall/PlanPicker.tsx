@@ -2,7 +2,7 @@ import {capitalize, sortBy} from 'es-toolkit';
 import {View} from 'react-native';
 import type {StoreProduct} from '../../../services/ports/billing';
 import {makeStyles, RADIUS, SPACE} from '../../../styles';
-import {Badge, Icon, Inline, Text, Touchable} from '../../../ui';
+import {Badge, Columns, Icon, Inline, Text, Touchable} from '../../../ui';
 import {PERIOD_NOUNS, yearlySaving} from './plans';
 
 interface Props {
@@ -15,7 +15,7 @@ export function PlanPicker({products, value, onChange}: Props) {
   const styles = useStyles();
   const saving = yearlySaving(products);
   return (
-    <View role="radiogroup" aria-label="Plan" style={styles.plans}>
+    <Columns role="radiogroup" aria-label="Plan" style={styles.plans}>
       {sortBy(products, ['period']).map(product => {
         const {id, period, displayPrice} = product;
         const chosen = id === value.id;
@@ -50,26 +50,26 @@ export function PlanPicker({products, value, onChange}: Props) {
           </Touchable>
         );
       })}
-    </View>
+    </Columns>
   );
 }
 
 export function PlansSkeleton() {
   const styles = useStyles();
   return (
-    <View
+    <Columns
       accessible
       role="progressbar"
       aria-label="Loading prices"
       style={styles.plans}>
       <View style={[styles.plan, styles.blank]} />
       <View style={[styles.plan, styles.blank]} />
-    </View>
+    </Columns>
   );
 }
 
 const useStyles = makeStyles(colors => ({
-  plans: {flexDirection: 'row', gap: SPACE.sm, marginTop: SPACE.sm},
+  plans: {marginTop: SPACE.sm},
   plan: {
     flex: 1,
     gap: 2,
