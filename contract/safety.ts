@@ -9,7 +9,7 @@ export const safetyTargetSchema = z.object({
 });
 export type SafetyTarget = z.output<typeof safetyTargetSchema>;
 
-export const reportReasonSchema = z.enum(
+const reportReasonSchema = z.enum(
   ['spam', 'unsafe', 'inappropriate', 'already_gone'],
   'Choose a reason.',
 );

@@ -5,7 +5,7 @@ import type {Circle, Point} from '../../contract/geo';
 // `table` is the name or alias of a table with a public point, and with an index
 // `using gist (point(public_lng, public_lat))`.
 
-export function withinBounds(table: string, boxes: Bounds[]): Sql {
+function withinBounds(table: string, boxes: Bounds[]): Sql {
   const tests = boxes.map(
     ({south, west, north, east}) => sql`
       point(${raw(table)}.public_lng, ${raw(table)}.public_lat)

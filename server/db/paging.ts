@@ -6,7 +6,7 @@ import {LIMITS} from '../../contract/limits';
 import {invalid} from '../problem';
 
 /** One row more than a page shows whether another follows. */
-export const PAGE_LIMIT = raw(`limit ${LIMITS.pageSize + 1}`);
+const PAGE_LIMIT = raw(`limit ${LIMITS.pageSize + 1}`);
 
 export interface RowPage<Row> {
   rows: Row[];

@@ -3,8 +3,9 @@ import type {ClientFrame, ServerFrame} from '../../../contract/live';
 import {createProvidedValue} from '../providedValue';
 import type {LiveClient} from './LiveClient';
 
-export const [LiveClientProvider, useLiveClient] =
+const [LiveClientProvider, useLiveClient] =
   createProvidedValue<LiveClient>('the socket');
+export {LiveClientProvider};
 
 type FrameOf<Type> = Extract<ServerFrame, {type: Type}>;
 

@@ -1,6 +1,6 @@
 import type {AuthProvider, Credentials} from '../../../contract/account';
 
-export interface ProviderSignIn {
+interface ProviderSignIn {
   credentials: Credentials;
   /** The given name, to suggest in Profile setup. Apple tells it only once. */
   name: string | null;

@@ -1,4 +1,4 @@
-export interface SocketListeners {
+interface SocketListeners {
   onOpen(): void;
   onMessage(text: string): void;
   /** Also called when the socket never opened. */

@@ -2,7 +2,7 @@ import {LOCATIONS, TOWN_TIME_ZONE} from '../../../dev/town/plan';
 import {collectComplaints} from './complaints';
 import {controlsOf, fixAt} from './phoneControls';
 
-export const SIZES = {
+const SIZES = {
   regular: {width: 390, height: 844},
   small: {width: 375, height: 667},
 };
