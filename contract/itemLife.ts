@@ -27,6 +27,14 @@ export function statusAt(
     : item.status;
 }
 
+export function endsSoon(
+  item: {location_type: LocationType; expires_at: string},
+  now: Date,
+): boolean {
+  const hours = ENDING_SOON_HOURS[item.location_type];
+  return new Date(item.expires_at) <= addHours(now, hours);
+}
+
 interface Lifetime {
   location_type: LocationType;
   extended: boolean;

@@ -6,6 +6,8 @@ import {opaqueString} from './text';
 export const pushTargetSchema = z.object({
   type: z.enum(['item', 'event', 'thread', 'my_items']),
   id: idSchema,
+  /** Goes on from an item or an event to its comments. */
+  part: z.literal('comments').optional(),
 });
 export type PushTarget = z.output<typeof pushTargetSchema>;
 

@@ -16,21 +16,32 @@ export const navigationRef = createNavigationContainerRef<StackRoutes>();
 
 let waiting: PushTarget | null = null;
 
-export function isOnScreen({type, id}: PushTarget): boolean {
+export function isOnScreen({type, id, part}: PushTarget): boolean {
   const route = navigationRef.isReady()
     ? navigationRef.getCurrentRoute()
     : undefined;
   const params: object = route?.params ?? {};
-  return route?.name === SCREENS[type] && 'id' in params && params.id === id;
+  const screen = part ? 'Comments' : SCREENS[type];
+  return route?.name === screen && 'id' in params && params.id === id;
+}
+
+function show(target: PushTarget) {
+  const {type, id, part} = target;
+  if (isOnScreen(target)) {
+    return;
+  }
+  if (part) {
+    // So that Back leads to the post.
+    show({type, id});
+    navigationRef.dispatch(StackActions.push('Comments', {type, id}));
+  } else {
+    navigationRef.dispatch(StackActions.push(SCREENS[type], {id}));
+  }
 }
 
 export function openWaitingTarget(): void {
   if (waiting && navigationRef.isReady()) {
-    if (!isOnScreen(waiting)) {
-      navigationRef.dispatch(
-        StackActions.push(SCREENS[waiting.type], {id: waiting.id}),
-      );
-    }
+    show(waiting);
     waiting = null;
   }
 }

@@ -111,10 +111,19 @@ test('a giver edits, extends and rehomes an item, and is asked before anything i
     photos: item.photos.toReversed(),
   });
 
-  const extend = phone.getByRole('button', {name: 'Extend by 3 days'});
-  await extend.click();
-  await expect(shown(phone, 'Ends in 6 days')).toBeVisible();
-  await expect(extend).toBeHidden();
+  await tom.post(`${path}/comments`, {body: 'Does it fold?'});
+  await phone.tapNotification('Does it fold?');
+  await expect(
+    phone.getByRole('textbox', {name: 'Add a comment'}),
+  ).toBeVisible();
+  await button(phone, 'Back').click();
+
+  await neighbourhood.passHours(67);
+  const extend = phone.getByRole('button', {name: /^Extend/});
+  await expect(extend).toHaveText([/Extend by 3 days/, 'Extend']);
+  await extend.last().click();
+  await expect(shown(phone, 'Ends in 3 days')).toBeVisible();
+  await expect(extend).toHaveCount(0);
 
   await button(phone, 'Mark taken').click();
   await answer(phone, 'Yes, it’s taken');

@@ -43,7 +43,7 @@ it('reaches the owner and whoever is watching or nearby, even with messages off'
   expect(await maya.pushes()).toMatchObject([
     {
       title: `Tom commented on “${item.title}”`,
-      data: {type: 'item', id: item.id},
+      data: {type: 'item', id: item.id, part: 'comments'},
     },
   ]);
 });

@@ -1,6 +1,5 @@
-import {addHours} from 'date-fns/addHours';
 import type {ReactNode} from 'react';
-import {ENDING_SOON_HOURS, statusAt} from '../../../contract/itemLife';
+import {endsSoon, statusAt} from '../../../contract/itemLife';
 import type {Item} from '../../../contract/items';
 import {formatTimeLeft} from '../../format/time';
 import {Badge, Inline} from '../../ui';
@@ -26,17 +25,15 @@ function StateBadges({item, now, alwaysTimeLeft}: Props) {
   if (status !== 'active') {
     return <Badge {...ENDINGS[status]} />;
   }
-  const endsSoon =
-    new Date(item.expires_at) <=
-    addHours(now, ENDING_SOON_HOURS[item.location_type]);
+  const soon = endsSoon(item, now);
   return (
     <>
       {item.reserved && <Badge label="Reserved" icon="bookmark" tone="amber" />}
-      {(endsSoon || alwaysTimeLeft) && (
+      {(soon || alwaysTimeLeft) && (
         <Badge
           label={`Ends in ${formatTimeLeft(item.expires_at, now)}`}
           icon="time"
-          tone={endsSoon ? 'amber' : 'neutral'}
+          tone={soon ? 'amber' : 'neutral'}
         />
       )}
     </>

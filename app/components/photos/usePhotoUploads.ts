@@ -1,6 +1,7 @@
 import {
   QueryObserver,
   queryOptions,
+  useIsFetching,
   useQueryClient,
 } from '@tanstack/react-query';
 import {noop, omit} from 'es-toolkit';
@@ -26,6 +27,8 @@ const inTurn = pLimit(2);
 
 /** How much of each file has been sent, from 0 to 1. */
 export const uploadProgress = createCell<Record<string, number>>({});
+
+export const useUploadsLeft = () => useIsFetching({queryKey: ['upload']});
 
 /** An upload is a query, so its tile and the Post button share it and its three retries. */
 export function usePhotoUploads() {

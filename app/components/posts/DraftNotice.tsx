@@ -31,7 +31,7 @@ export function DraftNotice({restored, sending, onStartOver}: Props) {
     <Notice
       icon="cloud-upload-outline"
       tone="blue"
-      message="It’s on its way, even if you close this."
+      message="It’s on its way, even if you leave this screen."
     />
   ) : (
     <Notice

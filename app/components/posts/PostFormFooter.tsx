@@ -1,6 +1,8 @@
 import {useFormState} from 'react-hook-form';
+import {countOf} from '../../format/words';
 import {useOnline} from '../../services/useOnline';
 import {Button, Notice, OfflineNotice} from '../../ui';
+import {useUploadsLeft} from '../photos/usePhotoUploads';
 
 interface Props {
   label: string;
@@ -19,9 +21,17 @@ export function PostFormFooter({
 }: Props) {
   const online = useOnline();
   const {isSubmitting} = useFormState();
+  const uploadsLeft = useUploadsLeft();
   return (
     <>
       <OfflineNotice consequence="Your draft is kept until you can send it." />
+      {online && sending && uploadsLeft > 0 && (
+        <Notice
+          icon="cloud-upload-outline"
+          tone="blue"
+          message={`${countOf(uploadsLeft, 'photo')} still to send. Keep Kerbfind open.`}
+        />
+      )}
       {online && retrying && (
         <Notice
           icon="cellular-outline"

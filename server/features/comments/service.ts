@@ -43,7 +43,7 @@ async function pushComment(tx: Call, post: PostRow, comment: CommentRow) {
     {
       title: `${name} ${byOwner ? 'replied' : 'commented'} on “${post.title}”`,
       body: comment.body,
-      data: {type: comment.parent_type, id: post.id},
+      data: {type: comment.parent_type, id: post.id, part: 'comments'},
     },
   );
 }

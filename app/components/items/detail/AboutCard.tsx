@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {endsSoon} from '../../../../contract/itemLife';
 import type {Item} from '../../../../contract/items';
 import {formatTimeLeft} from '../../../format/time';
 import {SPACE} from '../../../styles';
@@ -40,7 +41,8 @@ export function AboutCard({item, now}: {item: Item; now: Date}) {
         poster={item.poster}
         mine={item.mine}
         trailing={
-          item.status === 'active'
+          // Near the end, a badge says it.
+          item.status === 'active' && !endsSoon(item, now)
             ? `Ends in ${formatTimeLeft(item.expires_at, now)}`
             : undefined
         }

@@ -1,12 +1,11 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import type {Item} from '../../../../contract/items';
-import {useOnline} from '../../../services/useOnline';
 import {Button, Inline, OfflineNotice} from '../../../ui';
 import {useDirections} from '../../places/useDirections';
 import {MessageButton} from '../../posts/MessageButton';
-import {useMarkTaken} from '../useMarkTaken';
 import {EndingNotice} from './EndingNotice';
+import {OwnerActions} from './OwnerActions';
 
 function FinderActions({item}: {item: Item}) {
   const showDirections = useDirections();
@@ -26,36 +25,6 @@ function FinderActions({item}: {item: Item}) {
           kind={item.allow_messages ? 'outline' : 'solid'}
           style={styles.second}
           onPress={() => showDirections(item)}
-        />
-      </Inline>
-    </>
-  );
-}
-
-function OwnerActions({item}: {item: Item}) {
-  const navigation = useNavigation();
-  const online = useOnline();
-  const {markTaken, isPending} = useMarkTaken();
-  return (
-    <>
-      <OfflineNotice consequence="You can change this when you’re back online." />
-      <Inline wrap>
-        <Button
-          label="Mark taken"
-          icon="checkmark-done"
-          busy={isPending}
-          disabled={!online}
-          style={styles.main}
-          onPress={() => markTaken(item)}
-        />
-        <Button
-          label="Edit"
-          icon="create-outline"
-          kind="outline"
-          style={styles.second}
-          onPress={() =>
-            navigation.navigate('PostItem', {mode: 'edit', id: item.id})
-          }
         />
       </Inline>
     </>
@@ -97,7 +66,7 @@ export function ItemActions({item, now}: {item: Item; now: Date}) {
     return <EndedActions item={item} now={now} />;
   }
   return item.mine ? (
-    <OwnerActions item={item} />
+    <OwnerActions item={item} now={now} />
   ) : (
     <FinderActions item={item} />
   );
