@@ -2,12 +2,14 @@
 import {cleanup, render, screen} from '@testing-library/react';
 import {createRef, useImperativeHandle} from 'react';
 import NativeMap, {Circle, Marker, UrlTile} from 'react-native-maps';
+import {useReducedMotion} from 'react-native-reanimated';
 import {afterEach, describe, expect, it, vi} from 'vitest';
 import {createMaps} from '../../app/services/device/maps';
 
 const animateToRegion = vi.hoisted(() => vi.fn());
 
 vi.mock('react-native', () => import('react-native-web'));
+vi.mock('react-native-reanimated', () => ({useReducedMotion: vi.fn()}));
 vi.mock('react-native-maps', () => ({
   default: vi.fn(function MapKit({ref, children}) {
     useImperativeHandle(ref, () => ({animateToRegion}));
@@ -91,6 +93,14 @@ describe('the map', () => {
       [nativeRegion, 0],
       [{...coordinate, latitudeDelta: 180, longitudeDelta: 360}, 350],
     ]);
+  });
+
+  it('jumps when Reduce Motion is on', () => {
+    useReducedMotion.mockReturnValueOnce(true);
+    const ref = createRef();
+    showMap({ref}).onMapReady();
+    ref.current.moveTo(region, {animated: true});
+    expect(animateToRegion).toHaveBeenLastCalledWith(nativeRegion, 0);
   });
 });
 

@@ -1,5 +1,6 @@
 import {useRef, useState, type ReactElement} from 'react';
 import {FlatList, useWindowDimensions, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {makeStyles, RADIUS, SHADOW, SPACE} from '../../styles';
 import {IconButton, Inline, Text} from '../../ui';
 
@@ -23,7 +24,9 @@ export function SpotPager<Post extends {id: string}>({
   const list = useRef<FlatList<Post>>(null);
   const [scrolledTo, setScrolledTo] = useState(0);
   const page = Math.max(0, Math.min(scrolledTo, posts.length - 1));
-  const turnTo = (index: number) => list.current?.scrollToIndex({index});
+  const animated = !useReducedMotion();
+  const turnTo = (index: number) =>
+    list.current?.scrollToIndex({index, animated});
 
   return (
     <>

@@ -9,7 +9,7 @@ export interface MapRegion extends Point {
 }
 
 export interface MapHandle {
-  /** Shows at least the region. */
+  /** Shows at least the region. With Reduce Motion on, it always jumps. */
   moveTo(region: MapRegion, options: {animated: boolean}): void;
 }
 

@@ -1,6 +1,5 @@
 import {useEffect, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
 import type {AlertRule} from '../../../../contract/pro';
 import type {MapHandle} from '../../../services/ports/maps';
 import {useServices} from '../../../services/useServices';
@@ -22,15 +21,14 @@ export function AlertMap({rule}: {rule: AlertRule}) {
   const {lat, lng, radius_km, centre} = rule;
   const radiusM = radius_km * 1000;
   const colors = useColors();
-  const animated = !useReducedMotion();
   const map = useRef<MapHandle>(null);
   const region = useMemo(
     () => regionAround({lat, lng}, radiusM * MARGIN),
     [lat, lng, radiusM],
   );
   useEffect(() => {
-    map.current?.moveTo(region, {animated});
-  }, [region, animated]);
+    map.current?.moveTo(region, {animated: true});
+  }, [region]);
 
   return (
     <View style={styles.frame}>
