@@ -26,7 +26,15 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
             role="tab"
             aria-selected={active}
             style={styles.tab}
-            onPress={() => navigation.navigate(name)}>
+            onPress={() => {
+              // A second press takes the tab's list back to its top.
+              navigation.emit({
+                type: 'tabPress',
+                target: state.routes[state.routeNames.indexOf(name)]?.key,
+                canPreventDefault: true,
+              });
+              navigation.navigate(name);
+            }}>
             <Icon
               name={active ? icon : `${icon}-outline`}
               size={25}

@@ -22,7 +22,8 @@ export type StackRoutes = {
   RequestMatches: {id: string};
   MyPosts: {type?: PostType} | undefined;
 
-  Comments: PostRef<'item' | 'event'>;
+  /** `writing` opens it with the keyboard up. */
+  Comments: PostRef<'item' | 'event'> & {writing?: boolean};
   Thread: {id: string};
   /** The people who wrote about one of the user's posts. */
   Askers: PostRef;

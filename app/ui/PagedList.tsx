@@ -1,6 +1,11 @@
-import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import {useScrollToTop} from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
 import type {UseInfiniteQueryResult} from '@tanstack/react-query';
-import {useState, type ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
 import {SPACE, useColors} from '../styles';
 import {Button} from './Button';
@@ -42,6 +47,8 @@ function NextPage({query}: {query: UseInfiniteQueryResult}) {
 /** A virtualised list of an infinite query, with every state and pull to refresh. */
 export function PagedList<Row>({query, rows, empty, ...list}: Props<Row>) {
   const [pulled, setPulled] = useState(false);
+  const ref = useRef<FlashListRef<Row>>(null);
+  useScrollToTop(ref);
 
   async function refresh() {
     setPulled(true);
@@ -63,6 +70,7 @@ export function PagedList<Row>({query, rows, empty, ...list}: Props<Row>) {
   }
   return (
     <FlashList
+      ref={ref}
       data={rows}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Gap}

@@ -29,10 +29,14 @@ test('Acceptance check 9: Pro lock', async ({neighbourhood, openPhone}) => {
   const maya = await neighbourhood.signUp('Maya');
   const phone = await openPhone({user: maya, at});
 
-  await button(phone, 'Filters').click();
+  await button(phone, 'All categories').click();
   await expect(button(phone, 'Show 3 items')).toBeVisible();
-  await expect(button(phone, /needs Pro$/)).toHaveCount(9);
   await control(phone, 'radio', 'Plants').click();
+  await expect(phone.getByRole('dialog')).toHaveCount(0);
+
+  await button(phone, 'Filters').click();
+  await expect(control(phone, 'radio', 'Plants')).toBeChecked();
+  await expect(button(phone, /needs Pro$/)).toHaveCount(9);
   await control(phone, 'radio', 'Books').click();
   await expect(button(phone, 'Show 1 item')).toBeVisible();
   await phone.expectAccessible();

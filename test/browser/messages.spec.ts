@@ -44,6 +44,7 @@ test('Acceptance check 4: Messaging off', async ({
 
   await tap(finder, 'Add a comment');
   const box = finder.getByRole('textbox', {name: 'Add a comment'});
+  await expect(box).toBeFocused();
   await finder.setAirplaneMode(true);
   await box.fill('On my way');
   await expect(button(finder, 'Send')).toBeDisabled();

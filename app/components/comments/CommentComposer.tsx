@@ -9,9 +9,10 @@ import {commentDraftSchema, useAddComment} from './useAddComment';
 interface Props {
   post: CommentParent;
   asAnonymous: boolean;
+  autoFocus?: boolean;
 }
 
-export function CommentComposer({post, asAnonymous}: Props) {
+export function CommentComposer({post, asAnonymous, autoFocus}: Props) {
   const online = useOnline();
   const store = useUserStore();
   const draftName = `draft/comment/${post.id}`;
@@ -35,6 +36,7 @@ export function CommentComposer({post, asAnonymous}: Props) {
       )}
       <Composer
         label="Add a comment"
+        autoFocus={autoFocus}
         limit={TEXT_LIMITS.comment}
         value={draft?.body ?? ''}
         sendDisabled={!online || isPending}

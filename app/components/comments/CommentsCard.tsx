@@ -47,7 +47,6 @@ export function CommentsCard({post, open, mine}: Props) {
   const now = useNow();
   const {query, comments, summary} = useComments(post);
   const total = summary?.total ?? 0;
-  const showAll = () => navigation.navigate('Comments', post);
 
   if (!open && total === 0) {
     return null;
@@ -69,7 +68,9 @@ export function CommentsCard({post, open, mine}: Props) {
           label={open ? 'Add a comment' : 'See all'}
           kind="plain"
           small
-          onPress={showAll}
+          onPress={() =>
+            navigation.navigate('Comments', {...post, writing: open})
+          }
         />
       </Inline>
       {!summary && <NotLoaded query={query} />}
@@ -80,7 +81,7 @@ export function CommentsCard({post, open, mine}: Props) {
           tone="neutral"
           small
           style={styles.earlier}
-          onPress={showAll}
+          onPress={() => navigation.navigate('Comments', post)}
         />
       )}
       {comments.slice(-MOST_SHOWN).map(comment => (

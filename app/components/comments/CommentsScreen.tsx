@@ -34,6 +34,7 @@ export function CommentsScreen({route, navigation}: ScreenProps<'Comments'>) {
         post.open ? (
           <CommentComposer
             post={parent}
+            autoFocus={parent.writing}
             asAnonymous={post.mine && post.anonymous}
           />
         ) : (

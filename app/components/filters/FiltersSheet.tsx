@@ -55,7 +55,7 @@ export function FiltersSheet({topic, visible, onClose}: Props) {
         onClose={onClose}>
         {topic === 'Distance' && <DistanceSection title="How far?" />}
         {topic === 'Category' && (
-          <CategorySection title="What are you after?" />
+          <CategorySection title="What are you after?" onChosen={onClose} />
         )}
         {topic === 'Filters' && (
           <>

@@ -37,7 +37,14 @@ export function DistanceSection({title}: {title: string}) {
   );
 }
 
-export function CategorySection({title}: {title: string}) {
+export function CategorySection({
+  title,
+  onChosen,
+}: {
+  title: string;
+  /** For a user who can choose only one. */
+  onChosen?(): void;
+}) {
   const locked = !useIsPro();
   const setFilters = useSetFilters();
   const proPart = (
@@ -49,7 +56,12 @@ export function CategorySection({title}: {title: string}) {
     <ChoiceGroup title={title} single={locked} trailing={locked && proPart}>
       <CategoryChoices
         value={useFilters().categories}
-        onChange={categories => setFilters({categories})}
+        onChange={categories => {
+          setFilters({categories});
+          if (locked) {
+            onChosen?.();
+          }
+        }}
       />
     </ChoiceGroup>
   );

@@ -80,7 +80,7 @@ export function HomeLocationScreen({navigation}: ScreenProps<'HomeLocation'>) {
           </Text>
         </View>
       </Inline>
-      <OfflineNotice consequence="You can save it once you’re back online." />
+      <OfflineNotice consequence="You can save when you’re back online." />
       <Button
         label="Save home location"
         disabled={!pin.point || !online}

@@ -15,13 +15,13 @@ const ENDINGS = {
   closed: {
     title: 'Close this request?',
     message: 'It will leave the board, and stay in My posts.',
-    confirmLabel: 'Close it',
+    confirmLabel: 'Yes, close it',
     done: 'Your request is closed',
   },
   deleted: {
     title: 'Delete this request?',
     message: 'This can’t be undone.',
-    confirmLabel: 'Delete it',
+    confirmLabel: 'Delete request',
     destructive: true,
     done: 'Your request is deleted',
   },

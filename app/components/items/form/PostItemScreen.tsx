@@ -35,7 +35,7 @@ export function PostItemScreen({
   function onSaved(item: ItemDetail) {
     storeItem(queryClient, item);
     if (params?.mode === 'edit') {
-      showToast('Changes saved');
+      showToast('Your changes are saved');
       navigation.goBack();
     } else {
       void queryClient.invalidateQueries(myItemsQuery);
