@@ -27,7 +27,8 @@ function request(method, url, headers, parts) {
     const response = await fetch(url, {
       method,
       headers,
-      body,
+      // Built in memory, as the library does.
+      body: await new Response(body).blob(),
       signal: cancelled.signal,
     });
     onProgress?.(2048, 2048);
