@@ -40,13 +40,20 @@ export function boundsAround({lat, lng, radius_km}: Circle): Bounds[] {
     .filter(({west, east}) => west <= east);
 }
 
-export function contains(bounds: Bounds, {lat, lng}: Point): boolean {
+/** Whether all of a box, which doesn't cross longitude 180, lies within `bounds`. */
+export function encloses(bounds: Bounds, box: Bounds): boolean {
   const {south, west, north, east} = bounds;
   return (
-    lat >= south &&
-    lat <= north &&
-    (west <= east ? lng >= west && lng <= east : lng >= west || lng <= east)
+    box.south >= south &&
+    box.north <= north &&
+    (west <= east
+      ? box.west >= west && box.east <= east
+      : box.west >= west || box.east <= east)
   );
+}
+
+export function contains(bounds: Bounds, {lat, lng}: Point): boolean {
+  return encloses(bounds, {south: lat, west: lng, north: lat, east: lng});
 }
 
 /** The parts of a circle's boxes that lie within `bounds`. */

@@ -1,5 +1,4 @@
 import {once} from 'node:events';
-import {createServer as createHttpServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import type {Logger} from 'pino';
 import type {Context} from './context';
@@ -7,6 +6,7 @@ import {createDatabase, createPool} from './db/database';
 import {migrate} from './db/migrate';
 import {features} from './features';
 import {createHttpApp} from './http/app';
+import {createHttpServer} from './http/httpServer';
 import type {Route} from './http/route';
 import {startQueue} from './jobs/queue';
 import {startSweeper} from './jobs/sweeper';

@@ -1,4 +1,9 @@
-import {pino, type DestinationStream, type Logger} from 'pino';
+import {
+  destination as openStream,
+  pino,
+  type DestinationStream,
+  type Logger,
+} from 'pino';
 
 /** Leaves out an error's other fields: PostgreSQL's quote whole rows. */
 function describeError(error: unknown): unknown {
@@ -12,9 +17,18 @@ function describeError(error: unknown): unknown {
   };
 }
 
+/** Standard output in batches, so that no request waits for it. Exiting flushes it. */
+const batchedOutput = () =>
+  openStream({
+    sync: false,
+    minLength: 8192,
+    periodicFlush: 100,
+    maxLength: 16 * 1024 * 1024,
+  });
+
 export function createLog(
   level: string,
-  destination?: DestinationStream,
+  destination: DestinationStream = batchedOutput(),
 ): Logger {
   return pino({level, serializers: {err: describeError}}, destination);
 }

@@ -48,7 +48,8 @@ function answer(
         )
       : route.handle(work, request, response));
     if (result) {
-      response.set('Cache-Control', 'no-store').json(result);
+      const json = typeof result === 'string' ? result : JSON.stringify(result);
+      response.set('Cache-Control', 'no-store').type('json').send(json);
     } else if (!response.headersSent) {
       response.status(204).end();
     }

@@ -5,12 +5,12 @@ import {notFound} from '../problem';
 
 export type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
-/** Resolves the JSON to answer with, or nothing: 204, unless it sent its own answer. */
+/** Resolves the JSON to answer with (a string is already encoded), or nothing: 204, unless it sent its own answer. */
 type Handler<Scope> = (
   scope: Scope,
   request: Request<Record<string, string>, unknown, unknown>,
   response: Response,
-) => Promise<object | void>;
+) => Promise<object | string | void>;
 
 export type Route = {method: Method; path: string} & (
   | {access: 'user'; handle: Handler<Call>}

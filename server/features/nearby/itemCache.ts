@@ -4,13 +4,14 @@ import {RowCache} from '../../realtime/rowCache';
 import {findItems, type ItemRow} from '../items/queries';
 
 const MOST_BYTES = 24 * 1024 * 1024;
-const ROW_BYTES = 1500;
+/** With its view, and that view's JSON. */
+const ROW_BYTES = 2500;
 
 const itemCacheOf = perProcess(({changes}: Context) => {
   const cache = new RowCache<ItemRow>(changes, {
     maxSize: MOST_BYTES,
     sizeCalculation: ({title, description, address}) =>
-      ROW_BYTES + title.length + description.length + address.length,
+      ROW_BYTES + 2 * (title.length + description.length + address.length),
   });
   changes.mirror<{id: string}>('items', ({row}) => cache.drop(row.id));
   changes.mirror<{id: string}>('users', ({row: user}) =>

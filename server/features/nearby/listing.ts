@@ -1,7 +1,7 @@
 import {toRadians, type Point} from '../../../contract/geo';
-import type {Condition} from '../../../contract/items';
+import {conditionSchema, type Condition} from '../../../contract/items';
 import type {Placement} from '../../../contract/markers';
-import type {Category} from '../../../contract/posts';
+import {categorySchema, type Category} from '../../../contract/posts';
 import type {Attributed} from '../posts/visibility';
 
 /** The columns of an item that its trigger announces. */
@@ -59,8 +59,9 @@ export function toListing(row: ListingRow): Listing {
     x,
     y,
     z,
-    category: row.category,
-    condition: row.condition,
+    // Shared strings, not each row's own copies: they are quicker to compare.
+    category: categorySchema.enum[row.category],
+    condition: conditionSchema.enum[row.condition],
     words: row.search_words,
     createdAt: new Date(row.created_at).getTime(),
     expiresAt: new Date(row.expires_at).getTime(),

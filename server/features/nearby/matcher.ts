@@ -1,6 +1,6 @@
 import {millisecondsInHour} from 'date-fns/constants';
 import {escapeRegExp} from 'es-toolkit';
-import {contains} from '../../../contract/bounds';
+import {contains, encloses} from '../../../contract/bounds';
 import {EARTH_RADIUS_M} from '../../../contract/geo';
 import type {ItemSearch} from '../../../contract/nearby';
 import {searchTerms} from '../../../contract/searchWords';
@@ -29,9 +29,8 @@ function keywordFilter(keywords: string): Filter {
 
 /** One test for each filter that the search sets. */
 function filtersOf(search: ItemSearch): Filter[] {
-  const {bounds, categories, conditions, recency_hours: hours, q} = search;
+  const {categories, conditions, recency_hours: hours, q} = search;
   const filters: (Filter | false)[] = [
-    !!bounds && (listing => contains(bounds, listing)),
     categories.length > 0 && (({category}) => categories.includes(category)),
     conditions.length > 0 && (({condition}) => conditions.includes(condition)),
     !!hours &&
@@ -45,11 +44,15 @@ function filtersOf(search: ItemSearch): Filter[] {
 export class Matcher {
   private readonly centre: Vector;
   private readonly reach: number;
+  private readonly bounds: ItemSearch['bounds'];
+  private readonly categories: ItemSearch['categories'];
   private readonly filters: Filter[];
 
   constructor(search: ItemSearch) {
     this.centre = toVector(search);
     this.reach = 2 * Math.sin((search.radius_km * 1000) / EARTH_RADIUS_M / 2);
+    this.bounds = search.bounds;
+    this.categories = search.categories;
     this.filters = filtersOf(search);
   }
 
@@ -59,17 +62,14 @@ export class Matcher {
 
   /** Expiry aside: a socket must still hear of an item whose time has just passed. */
   matches(listing: Listing, viewer: Viewer, now: number): boolean {
-    return (
-      this.encircles(listing) &&
-      this.passesFilters(listing, now) &&
-      !(viewer.blockedPersonas.size > 0 && hasBlocked(viewer, listing))
-    );
+    return this.covers(listing) && this.admits(listing, viewer, now);
   }
 
+  /** Takes or leaves whole quads where their summaries allow, and reads the rest. */
   findIn(quads: readonly Quad[], {viewer, now}: Call): Matches {
     const time = now.getTime();
-    const isUnfiltered =
-      this.filters.length === 0 && viewer.blockedPersonas.size === 0;
+    const {bounds, categories} = this;
+    const blocked = [...viewer.blockedPersonas];
     const found: Matches = {whole: [], loose: []};
     const unread = [...quads];
     for (const quad of unread) {
@@ -77,28 +77,41 @@ export class Matcher {
       if (chord - quad.reach > this.reach) {
         continue;
       }
-      const isInside = chord + quad.reach < this.reach;
-      if (isInside && isUnfiltered && quad.firstExpiry > time) {
-        found.whole.push(quad);
-      } else if (!isInside && quad.parts) {
+      const isInside =
+        chord + quad.reach < this.reach &&
+        (!bounds || encloses(bounds, quad.box));
+      const isCurrent = quad.firstExpiry > time;
+      if (!isInside && quad.parts) {
         unread.push(...quad.parts);
-      } else {
-        for (const listing of quad.listings) {
-          if (this.matches(listing, viewer, time) && listing.expiresAt > time) {
-            found.loose.push(listing);
-          }
+        continue;
+      }
+      const admitsAll = this.filters.length === 0 && !quad.involves(blocked);
+      if (isInside && isCurrent && admitsAll) {
+        found.whole.push(quad);
+        continue;
+      }
+      for (const listing of quad.inCategories(categories)) {
+        if (
+          (isInside || this.covers(listing)) &&
+          (isCurrent || listing.expiresAt > time) &&
+          (admitsAll || this.admits(listing, viewer, time))
+        ) {
+          found.loose.push(listing);
         }
       }
     }
     return found;
   }
 
-  private passesFilters(listing: Listing, now: number) {
-    for (const passes of this.filters) {
-      if (!passes(listing, now)) {
-        return false;
-      }
-    }
-    return true;
+  private covers(listing: Listing) {
+    const {bounds} = this;
+    return this.encircles(listing) && (!bounds || contains(bounds, listing));
+  }
+
+  private admits(listing: Listing, viewer: Viewer, now: number) {
+    return (
+      this.filters.every(passes => passes(listing, now)) &&
+      !hasBlocked(viewer, listing)
+    );
   }
 }

@@ -1,11 +1,23 @@
 import {groupBy, meanBy} from 'es-toolkit';
+import type {Bounds} from '../../../contract/bounds';
 import type {Point} from '../../../contract/geo';
 import {MapGrid} from '../../../contract/mapGrid';
+import type {Category} from '../../../contract/posts';
+import {personasOf} from '../posts/visibility';
 import {chordBetween, toVector, type Listing, type Vector} from './listing';
 
 /** Fewer listings than this are quicker to read one by one. */
 const WORTH_SPLITTING = 24;
 const FINEST_LEVEL = 17;
+/** More than a chord's rounding error: a few thousandths of a millimetre. */
+const ROUNDING = 1e-12;
+
+function stretch(box: Bounds, {lat, lng}: Point) {
+  box.south = Math.min(box.south, lat);
+  box.west = Math.min(box.west, lng);
+  box.north = Math.max(box.north, lat);
+  box.east = Math.max(box.east, lng);
+}
 
 /**
  * The listings in one cell of the map at one moment: a node of a quadtree. Its
@@ -14,10 +26,14 @@ const FINEST_LEVEL = 17;
 export class Quad {
   readonly mean: Point;
   readonly centre: Vector;
-  /** The chord from the centre to the furthest listing. */
+  /** The chord from the centre to just past the furthest listing. */
   readonly reach: number = 0;
   readonly firstExpiry: number = Infinity;
+  readonly lastPosted: number = -Infinity;
+  readonly box: Bounds = {south: 90, west: 180, north: -90, east: -180};
   private cachedParts?: Quad[];
+  private byCategory?: Partial<Record<Category, Listing[]>>;
+  private personas?: Set<string>;
 
   constructor(
     readonly listings: readonly Listing[],
@@ -29,9 +45,37 @@ export class Quad {
     };
     this.centre = toVector(this.mean);
     for (const listing of listings) {
-      this.reach = Math.max(this.reach, chordBetween(this.centre, listing));
+      this.reach = Math.max(
+        this.reach,
+        chordBetween(this.centre, listing) + ROUNDING,
+      );
       this.firstExpiry = Math.min(this.firstExpiry, listing.expiresAt);
+      this.lastPosted = Math.max(this.lastPosted, listing.createdAt);
+      stretch(this.box, listing);
     }
+  }
+
+  /** With no categories, all the listings. */
+  inCategories(categories: Category[]): readonly Listing[] {
+    if (categories.length === 0) {
+      return this.listings;
+    }
+    const groups = (this.byCategory ??= groupBy(
+      this.listings,
+      listing => listing.category,
+    ));
+    return Array<Listing>().concat(
+      ...categories.map(category => groups[category] ?? []),
+    );
+  }
+
+  /** Whether a block on any of these personas would hide one of the listings. */
+  involves(personas: string[]): boolean {
+    return personas.some(persona =>
+      (this.personas ??= new Set(this.listings.flatMap(personasOf))).has(
+        persona,
+      ),
+    );
   }
 
   /** The quads of the next level, if there are enough listings to split. */

@@ -14,7 +14,7 @@ import {mapItems} from './map';
 function searchRoute<Search extends ItemSearch>(
   path: string,
   schema: z.ZodType<Search>,
-  answer: (call: Call, search: Search) => Promise<object>,
+  answer: (call: Call, search: Search) => Promise<object | string>,
 ) {
   return route('get', path, (call, {query}) => {
     const search = parse(schema, query);

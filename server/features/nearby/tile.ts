@@ -6,7 +6,7 @@ export const TILE_LEVEL = 13;
 
 // Roughly what they take on the heap.
 const TILE_BYTES = 800;
-const LISTING_BYTES = 600;
+const LISTING_BYTES = 700;
 
 const bytesOf = (listing: Listing | undefined) =>
   listing ? LISTING_BYTES + listing.words.length : 0;

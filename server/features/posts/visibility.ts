@@ -10,9 +10,12 @@ export interface Attributed {
   persona_id: string;
 }
 
+/** A block on either of these hides the post. */
+export const personasOf = (post: Attributed) => [post.persona_id, post.id];
+
 export function hasBlocked(viewer: Viewer, post: Attributed): boolean {
-  const {blockedPersonas} = viewer;
-  return blockedPersonas.has(post.persona_id) || blockedPersonas.has(post.id);
+  const {blockedPersonas: blocked} = viewer;
+  return blocked.size > 0 && personasOf(post).some(one => blocked.has(one));
 }
 
 /** `hasBlocked` in SQL, for a user's id (or a column of them) and a table's alias. */
