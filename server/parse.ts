@@ -1,4 +1,5 @@
 import type {z} from 'zod';
+import {pageQuerySchema} from '../contract/fields';
 import {invalid} from './problem';
 
 /** Checks input against its schema, and refuses with a sentence for each field. */
@@ -16,4 +17,8 @@ export function parse<Schema extends z.ZodType>(
     fields.set(field, fields.get(field) ?? message);
   }
   throw invalid(Object.fromEntries(fields));
+}
+
+export function parseCursor(query: unknown): string | undefined {
+  return parse(pageQuerySchema, query).cursor;
 }

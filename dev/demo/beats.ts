@@ -2,7 +2,7 @@ import {addHours} from 'date-fns/addHours';
 import {startOfHour} from 'date-fns/startOfHour';
 import type {Call} from '../../server/context';
 import {addComment} from '../../server/features/comments/service';
-import {cancelEvent} from '../../server/features/events/hosting';
+import {cancelEvent} from '../../server/features/events/posting';
 import {
   reportGone,
   reportStillThere,

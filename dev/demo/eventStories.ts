@@ -6,7 +6,7 @@ import {startOfHour} from 'date-fns/startOfHour';
 import sql from 'sql-template-tag';
 import {z} from 'zod';
 import {newEventSchema} from '../../contract/events';
-import {createEvent} from '../../server/features/events/hosting';
+import {createEvent} from '../../server/features/events/posting';
 import {placeNear} from '../town/placeNear';
 import {TOWN_TIME_ZONE} from '../town/plan';
 import {neighbourNamed} from './neighbours';

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import {z} from 'zod';
 import {newItemSchema} from '../../contract/items';
 import {markTaken} from '../../server/features/items/life';
-import {postItem} from '../../server/features/items/posting';
+import {createItem} from '../../server/features/items/posting';
 import {placeNear} from '../town/placeNear';
 import {photosOf} from './pictures/compositions';
 import {GROUND_NAMES} from './pictures/paint';
@@ -37,7 +37,7 @@ function storyOf(row: z.output<typeof rowSchema>): Story {
         allow_messages: !is('no_messages'),
         photo_ids: photoIds,
       });
-      const item = await postItem(call, fields);
+      const item = await createItem(call, fields);
       return is('taken') ? markTaken(call, item.id) : item;
     },
   };

@@ -1,6 +1,9 @@
 import {z} from 'zod';
 import {newRequestSchema} from '../../contract/requests';
-import {createRequest, endRequest} from '../../server/features/requests/asking';
+import {
+  createRequest,
+  endRequest,
+} from '../../server/features/requests/posting';
 import {placeNear} from '../town/placeNear';
 import {neighbourNamed} from './neighbours';
 import type {Story} from './story';

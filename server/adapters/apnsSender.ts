@@ -1,5 +1,6 @@
 import apn from '@parse/node-apn';
-import {addHours, getUnixTime} from 'date-fns';
+import {addHours} from 'date-fns/addHours';
+import {getUnixTime} from 'date-fns/getUnixTime';
 import {hash, type KeyObject} from 'node:crypto';
 import type {PushMessage} from '../../contract/push';
 import type {Clock} from '../ports/clock';

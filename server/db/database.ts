@@ -5,7 +5,7 @@ import type {Logger} from 'pino';
 import sql, {type Sql} from 'sql-template-tag';
 import {unavailable} from '../problem';
 
-interface QueryOptions {
+export interface QueryOptions {
   /** Plans a hot query once per connection. Its text must have few variants. */
   prepared?: boolean;
 }
@@ -17,7 +17,7 @@ export interface Database {
     options?: QueryOptions,
   ): Promise<Row | undefined>;
   /** For a query that always gives a row. */
-  one<Row extends object>(query: Sql): Promise<Row>;
+  one<Row extends object>(query: Sql, options?: QueryOptions): Promise<Row>;
   /** Resolves how many rows were affected. */
   run(query: Sql): Promise<number>;
   /** Inside a transaction, this joins it. One that loses a race runs `steps` again. */
@@ -71,8 +71,8 @@ function databaseOn(
       (await send<Row>(query, options)).rows,
     first: async <Row extends object>(query: Sql, options?: QueryOptions) =>
       (await send<Row>(query, options)).rows[0],
-    async one<Row extends object>(query: Sql) {
-      const [row] = (await send<Row>(query)).rows;
+    async one<Row extends object>(query: Sql, options?: QueryOptions) {
+      const [row] = (await send<Row>(query, options)).rows;
       if (!row) {
         throw new Error(`No row came from: ${query.text}`);
       }

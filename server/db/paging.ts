@@ -1,19 +1,20 @@
 import {attempt} from 'es-toolkit';
-import sql, {raw, type Sql} from 'sql-template-tag';
+import sql, {empty, join, raw, type Sql} from 'sql-template-tag';
 import {z} from 'zod';
 import {idSchema} from '../../contract/fields';
 import {LIMITS} from '../../contract/limits';
 import {invalid} from '../problem';
-
-/** One row more than a page shows whether another follows. */
-const PAGE_LIMIT = raw(`limit ${LIMITS.pageSize + 1}`);
+import type {Database, QueryOptions} from './database';
 
 export interface RowPage<Row> {
   rows: Row[];
   next_cursor: string | null;
 }
 
-/** A cursor holds the sort key of the last row given, which the caller can read. */
+/**
+ * `found` has one row more than a page if another page follows. The cursor holds the
+ * sort key of the last row given, which the caller can read.
+ */
 export function toPage<Row>(
   found: Row[],
   sortKeyOf: (row: Row) => unknown,
@@ -39,28 +40,42 @@ export function readCursor<Key>(schema: z.ZodType<Key>, cursor: string): Key {
   return key.data;
 }
 
-const timeKeySchema = z.tuple([z.int().min(0).max(1e14), idSchema]);
+const timeKeySchema = z.tuple([
+  z
+    .int()
+    .min(0)
+    .max(1e14)
+    .transform(time => new Date(time)),
+  idSchema,
+]);
 
-export function timeKey(
-  time: Date,
-  id: string,
-): z.output<typeof timeKeySchema> {
-  return [time.getTime(), id];
+/** By a time that `table` has and each row holds, and then by id. */
+interface TimeOrder<Row> {
+  table: string;
+  column: keyof Row & `${string}_at`;
+  direction: 'asc' | 'desc';
 }
 
-/** Ends a `where` clause with one page in the order of `timeKey`. */
-export function pageByTime(
-  columns: {time: Sql; id: Sql},
-  direction: 'asc' | 'desc',
+export function newestFirst(table: string) {
+  return {table, column: 'created_at', direction: 'desc'} as const;
+}
+
+/** One page of a query that ends in its `where` clause. */
+export async function findPage<Row extends {id: string}>(
+  db: Database,
+  query: Sql,
+  {table, column, direction}: TimeOrder<Row>,
   cursor: string | undefined,
-): Sql {
-  const {time, id} = columns;
-  const way = raw(direction);
-  const order = sql`order by ${time} ${way}, ${id} ${way} ${PAGE_LIMIT}`;
-  if (!cursor) {
-    return order;
-  }
-  const [lastTime, lastId] = readCursor(timeKeySchema, cursor);
-  const beyond = raw(direction === 'asc' ? '>' : '<');
-  return sql`and (${time}, ${id}) ${beyond} (${new Date(lastTime)}, ${lastId}) ${order}`;
+  options?: QueryOptions,
+): Promise<RowPage<Row>> {
+  const [time, id] = [raw(`${table}.${column}`), raw(`${table}.id`)];
+  const [way, beyond] = [raw(direction), raw(direction === 'asc' ? '>' : '<')];
+  const last = cursor && readCursor(timeKeySchema, cursor);
+  const found = await db.rows<Row>(
+    sql`${query}
+      ${last ? sql`and (${time}, ${id}) ${beyond} (${join(last)})` : empty}
+      order by ${time} ${way}, ${id} ${way} ${raw(`limit ${LIMITS.pageSize + 1}`)}`,
+    options,
+  );
+  return toPage(found, row => [Number(row[column]), row.id]);
 }

@@ -1,12 +1,5 @@
-import {route} from '../../http/route';
 import type {Feature} from '../feature';
-import {deleteAccount, revokeSignIn} from './deletion';
-import {getImpact} from './impact';
+import {revokeSignIn} from './deletion';
+import {routes} from './routes';
 
-export const account: Feature = {
-  routes: [
-    route('get', '/me/impact', getImpact),
-    route('delete', '/me', deleteAccount),
-  ],
-  jobs: [revokeSignIn],
-};
+export const account: Feature = {routes, jobs: [revokeSignIn]};

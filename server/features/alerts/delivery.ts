@@ -2,9 +2,11 @@ import {z} from 'zod';
 import {idSchema} from '../../../contract/fields';
 import {inTransaction} from '../../context';
 import {defineJob} from '../../jobs/job';
+import {findItems} from '../items/queries';
+import {itemView} from '../items/views';
 import {notify} from '../push/service';
-import {claimRecipients, findNewItem} from './matching';
-import {alertView} from './views';
+import {claimRecipients} from './matching';
+import {alertPush} from './pushes';
 
 /** Queue it in the transaction that creates the item. */
 export const sendAlerts = defineJob({
@@ -13,9 +15,11 @@ export const sendAlerts = defineJob({
   maxAttempts: 8,
   run: (work, {itemId}) =>
     inTransaction(work, async tx => {
-      const item = await findNewItem(tx, itemId);
-      if (item) {
-        await notify(tx.db, await claimRecipients(tx, itemId), alertView(item));
+      const [row] = await findItems(tx, [itemId]);
+      const item = row && itemView(row, {mine: false, now: tx.now});
+      // It may have gone while the job waited.
+      if (item?.status === 'active') {
+        await notify(tx.db, await claimRecipients(tx, itemId), alertPush(item));
       }
     }),
 });

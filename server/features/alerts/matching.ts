@@ -1,25 +1,9 @@
 import {subDays} from 'date-fns/subDays';
 import {subHours} from 'date-fns/subHours';
 import sql, {type Sql} from 'sql-template-tag';
-import type {LocationType} from '../../../contract/items';
 import {LIMITS} from '../../../contract/limits';
 import type {Work} from '../../context';
 import {blockedBy} from '../posts/visibility';
-
-export interface NewItemRow {
-  id: string;
-  title: string;
-  location_type: LocationType;
-  approx_address: string;
-}
-
-/** Nothing, if the item went while its job waited. */
-export function findNewItem({db, now}: Work, id: string) {
-  return db.first<NewItemRow>(sql`
-    select id, items.title, location_type, approx_address
-    from items join posts using (id)
-    where id = ${id} and type = 'item' and not withdrawn and open_until > ${now}`);
-}
 
 /** Selects the users whose rule takes an item, judged by its public point. */
 export function matchingRules(itemId: string, now: Date) {

@@ -4,14 +4,10 @@ import type {AlertRule} from '../../../contract/pro';
 import {inTransaction, type Call} from '../../context';
 import {invalid} from '../../problem';
 import {requirePro} from '../billing/tierGuard';
-import {lockViewer, type UserRow} from '../users/queries';
+import {homeOf, lockViewer, type UserRow} from '../users/queries';
 import {findRule, saveRule} from './queries';
 
 const ALERTS = 'Getting alerts';
-
-function homeOf({home_lat: lat, home_lng: lng}: UserRow): Point | null {
-  return lat === null || lng === null ? null : {lat, lng};
-}
 
 export function setRule(call: Call, rule: AlertRule): Promise<AlertRule> {
   requirePro(call, ALERTS);

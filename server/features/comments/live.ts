@@ -8,7 +8,12 @@ import {watchersOf} from '../posts/live';
 import {publicPointOf} from '../posts/place';
 import {findPost, type PostRow} from '../posts/queries';
 import {hasBlocked} from '../posts/visibility';
-import {findCommenterIds, findComments, type CommentRow} from './queries';
+import {
+  findCommenterIds,
+  findComments,
+  parentOf,
+  type CommentRow,
+} from './queries';
 import {commentView, isShownTo} from './views';
 
 function frameOf(
@@ -46,8 +51,7 @@ export function followComments(live: LiveContext): void {
     );
     const rowsOn = groupBy(rows, row => row.parent_id);
     for (const first of uniqBy(rows, row => row.parent_id)) {
-      const ref = {type: first.parent_type, id: first.parent_id};
-      const post = await findPost(beginWork(live), ref);
+      const post = await findPost(beginWork(live), parentOf(first));
       if (!post || post.withdrawn) {
         continue;
       }

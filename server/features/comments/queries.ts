@@ -2,7 +2,7 @@ import sql, {empty} from 'sql-template-tag';
 import type {CommentParent} from '../../../contract/comments';
 import type {Call} from '../../context';
 import type {Database} from '../../db/database';
-import {pageByTime} from '../../db/paging';
+import {findPage, newestFirst} from '../../db/paging';
 import type {PostRow} from '../posts/queries';
 import {blockedBy} from '../posts/visibility';
 import type {PersonColumns} from '../users/views';
@@ -18,14 +18,18 @@ export interface CommentRow extends PersonColumns {
   created_at: Date;
 }
 
-const COMMENTS = sql`
+export function parentOf(comment: CommentRow): CommentParent {
+  return {type: comment.parent_type, id: comment.parent_id};
+}
+
+const COMMENT_ROWS = sql`
   select comments.*, users.display_name, users.avatar_photo_id
   from comments left join users on users.id = author_id`;
 
 /** In the order of writing, removed ones included. */
 export function findComments(db: Database, ids: string[]) {
   return db.rows<CommentRow>(
-    sql`${COMMENTS} where comments.id = any(${ids}) order by comments.created_at`,
+    sql`${COMMENT_ROWS} where comments.id = any(${ids}) order by comments.created_at`,
   );
 }
 
@@ -42,9 +46,8 @@ function shownTo({viewer}: Call, post: PostRow) {
 }
 
 export function findCommentsPage(call: Call, post: PostRow, cursor?: string) {
-  const order = {time: sql`comments.created_at`, id: sql`comments.id`};
-  return call.db.rows<CommentRow>(sql`
-    ${COMMENTS} where ${shownTo(call, post)} ${pageByTime(order, 'desc', cursor)}`);
+  const query = sql`${COMMENT_ROWS} where ${shownTo(call, post)}`;
+  return findPage<CommentRow>(call.db, query, newestFirst('comments'), cursor);
 }
 
 export async function countComments(call: Call, post: PostRow) {

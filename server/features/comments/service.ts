@@ -6,7 +6,6 @@ import type {
 import {nameOf} from '../../../contract/posts';
 import type {Call} from '../../context';
 import {createOnce} from '../../db/idempotency';
-import {timeKey, toPage} from '../../db/paging';
 import {notFound, Problem} from '../../problem';
 import {requireOwnPost, requireVisiblePost} from '../posts/access';
 import type {PostRow} from '../posts/queries';
@@ -21,6 +20,7 @@ import {
   findOwnerToTell,
   insertComment,
   markDeleted,
+  parentOf,
   type CommentRow,
 } from './queries';
 import {authorView, commentView, parentView} from './views';
@@ -43,7 +43,7 @@ async function pushComment(tx: Call, post: PostRow, comment: CommentRow) {
     {
       title: `${name} ${byOwner ? 'replied' : 'commented'} on “${post.title}”`,
       body: comment.body,
-      data: {type: comment.parent_type, id: post.id, part: 'comments'},
+      data: {...parentOf(comment), part: 'comments'},
     },
   );
 }
@@ -75,21 +75,18 @@ export async function listComments(
   cursor?: string,
 ): Promise<CommentPage> {
   const post = await requireVisiblePost(call, parent);
-  const [found, total] = await Promise.all([
+  const [{rows, next_cursor}, total] = await Promise.all([
     findCommentsPage(call, post, cursor),
     countComments(call, post),
   ]);
-  const {rows, next_cursor} = toPage(found, row =>
-    timeKey(row.created_at, row.id),
-  );
   const comments = rows.map(row => commentView(row, post, call.viewer));
   return {comments, next_cursor, total, post: parentView(post, call.viewer)};
 }
 
 export async function deleteComment(call: Call, id: string): Promise<void> {
-  const {author_id, parent_type, parent_id} = await requireComment(call, id);
-  if (author_id !== call.viewer.id) {
-    await requireOwnPost(call, {type: parent_type, id: parent_id});
+  const comment = await requireComment(call, id);
+  if (comment.author_id !== call.viewer.id) {
+    await requireOwnPost(call, parentOf(comment));
   }
   await markDeleted(call.db, id);
 }

@@ -1,7 +1,7 @@
 import type {Feature} from '../feature';
 import {followEvents} from './live';
+import {archivePastEvents} from './queries';
 import {routes} from './routes';
-import {archivePastEvents} from './writes';
 
 export const events: Feature = {
   routes,

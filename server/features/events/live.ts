@@ -1,4 +1,4 @@
-import {postFeed} from '../feeds/postFeed';
+import {postFeed} from '../posts/feed';
 import {findEvents} from './queries';
 import {eventView} from './views';
 

@@ -1,16 +1,16 @@
 import sql from 'sql-template-tag';
+import {LISTED_AFTER_END_MS} from '../../../contract/eventRules';
 import type {EventType, FoodKind} from '../../../contract/events';
 import type {Call, Work} from '../../context';
-import {pageByTime} from '../../db/paging';
+import {findPage, newestFirst} from '../../db/paging';
 import {photosOf, type PhotoRow} from '../photos/queries';
-import {blockedBy, type Attributed} from '../posts/visibility';
+import type {PostColumns} from '../posts/queries';
+import {blockedBy} from '../posts/visibility';
 import type {PersonColumns} from '../users/views';
 
-export interface EventRow extends Attributed, PersonColumns {
-  owner_id: string;
+export interface EventRow extends PostColumns, PersonColumns {
   type: EventType;
   food_kind: FoodKind | null;
-  title: string;
   description: string;
   starts_at: Date;
   ends_at: Date;
@@ -21,9 +21,6 @@ export interface EventRow extends Attributed, PersonColumns {
   anonymous: boolean;
   allow_messages: boolean;
   cancelled: boolean;
-  /** Hidden by a moderator. */
-  withdrawn: boolean;
-  created_at: Date;
   photos: PhotoRow[];
 }
 
@@ -36,15 +33,13 @@ export const EVENT_ROWS = sql`
   from events join users on users.id = owner_id`;
 
 /** In every state: the caller decides who may see them. */
-export function findEvents({db}: Pick<Work, 'db'>, ids: string[]) {
+export function findEvents({db}: Work, ids: string[]) {
   return db.rows<EventRow>(sql`${EVENT_ROWS} where events.id = any(${ids})`);
 }
 
-export function findOwnEvents({db, viewer}: Call, cursor: string | undefined) {
-  const newest = {time: sql`events.created_at`, id: sql`events.id`};
-  return db.rows<EventRow>(sql`
-    ${EVENT_ROWS} where owner_id = ${viewer.id} and not events.hidden
-    ${pageByTime(newest, 'desc', cursor)}`);
+export function findOwnEvents({db, viewer}: Call, cursor?: string) {
+  const query = sql`${EVENT_ROWS} where owner_id = ${viewer.id} and not events.hidden`;
+  return findPage<EventRow>(db, query, newestFirst('events'), cursor);
 }
 
 /** Who commented or has it in their calendar, but for the host and their blockers. */
@@ -58,4 +53,22 @@ export async function findFollowers({db}: Work, id: string): Promise<string[]> {
     where events.id = ${id} and user_id <> owner_id
       and not ${blockedBy(sql`user_id`, 'events')}`);
   return followers.map(follower => follower.user_id);
+}
+
+export async function insertCalendarAdd({db, viewer}: Call, id: string) {
+  await db.run(sql`
+    insert into calendar_adds (event_id, user_id)
+    select id, ${viewer.id} from events where id = ${id} for key share
+    on conflict do nothing`);
+}
+
+export async function archivePastEvents({db, now}: Work): Promise<void> {
+  const unlisted = new Date(now.getTime() - LISTED_AFTER_END_MS);
+  await db.run(sql`
+    with past as (
+      update events set archived = true where id in (
+        select id from events where not archived and ends_at <= ${unlisted}
+        for update skip locked)
+      returning id)
+    delete from calendar_adds where event_id in (select id from past)`);
 }

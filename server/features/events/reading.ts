@@ -1,22 +1,24 @@
-import sql from 'sql-template-tag';
-import {
-  MOST_EVENTS_ON_MAP,
-  type EventSearch,
-  type LocalEvent,
-} from '../../../contract/events';
+import type {EventSearch, LocalEvent} from '../../../contract/events';
 import type {Page} from '../../../contract/fields';
 import type {Point} from '../../../contract/geo';
 import type {Call} from '../../context';
-import {timeKey, toPage} from '../../db/paging';
+import type {RowPage} from '../../db/paging';
 import {requireTierFor} from '../billing/tierGuard';
 import {requireVisible} from '../posts/access';
+import {viewpointOn} from '../posts/views';
 import {findEvents, findOwnEvents, type EventRow} from './queries';
-import {findEventPage, findSoonestEvents} from './search';
+import {findEventPage, findEventsOnMap} from './searchQueries';
 import {eventView} from './views';
 
-function viewFor({viewer, now}: Call, origin?: Point | null) {
-  return (event: EventRow) =>
-    eventView(event, {mine: event.owner_id === viewer.id, now, origin});
+function eventPage(
+  call: Call,
+  {rows, next_cursor}: RowPage<EventRow>,
+  origin?: Point,
+): Page<'events', LocalEvent> {
+  const events = rows.map(row =>
+    eventView(row, viewpointOn(call, row, origin)),
+  );
+  return {events, next_cursor};
 }
 
 export async function requireVisibleEvent(call: Call, id: string) {
@@ -29,39 +31,21 @@ export async function getEvent(
   id: string,
   origin?: Point | null,
 ): Promise<LocalEvent> {
-  return viewFor(call, origin)(await requireVisibleEvent(call, id));
+  const event = await requireVisibleEvent(call, id);
+  return eventView(event, viewpointOn(call, event, origin));
 }
 
-export async function listEvents(
-  call: Call,
-  search: EventSearch,
-): Promise<Page<'events', LocalEvent>> {
+export async function listEvents(call: Call, search: EventSearch) {
   requireTierFor(call, search);
-  const {rows, next_cursor} = await findEventPage(call, search);
-  return {events: rows.map(viewFor(call, search)), next_cursor};
+  return eventPage(call, await findEventPage(call, search), search);
 }
 
-export async function mapEvents(
-  call: Call,
-  search: EventSearch,
-): Promise<Page<'events', LocalEvent>> {
+export async function mapEvents(call: Call, search: EventSearch) {
   requireTierFor(call, search);
-  const notOver = sql`ends_at > ${call.now}`;
-  const rows = await findSoonestEvents(
-    call,
-    search,
-    notOver,
-    MOST_EVENTS_ON_MAP,
-  );
-  return {events: rows.map(viewFor(call, search)), next_cursor: null};
+  const rows = await findEventsOnMap(call, search);
+  return eventPage(call, {rows, next_cursor: null}, search);
 }
 
-export async function listOwnEvents(
-  call: Call,
-  cursor: string | undefined,
-): Promise<Page<'events', LocalEvent>> {
-  const {rows, next_cursor} = toPage(await findOwnEvents(call, cursor), event =>
-    timeKey(event.created_at, event.id),
-  );
-  return {events: rows.map(viewFor(call)), next_cursor};
+export async function listOwnEvents(call: Call, cursor?: string) {
+  return eventPage(call, await findOwnEvents(call, cursor));
 }

@@ -3,12 +3,11 @@ import {
   eventSearchSchema,
   newEventSchema,
 } from '../../../contract/events';
-import {pageQuerySchema} from '../../../contract/fields';
 import {originQuerySchema} from '../../../contract/geo';
 import {pathId, route} from '../../http/route';
-import {parse} from '../../parse';
-import {cancelEvent, changeEvent, createEvent} from './hosting';
-import {followInCalendar} from './notices';
+import {parse, parseCursor} from '../../parse';
+import {followInCalendar} from './followers';
+import {cancelEvent, changeEvent, createEvent} from './posting';
 import {getEvent, listEvents, listOwnEvents, mapEvents} from './reading';
 
 export const routes = [
@@ -22,7 +21,7 @@ export const routes = [
     mapEvents(call, parse(eventSearchSchema, query)),
   ),
   route('get', '/me/events', (call, {query}) =>
-    listOwnEvents(call, parse(pageQuerySchema, query).cursor),
+    listOwnEvents(call, parseCursor(query)),
   ),
   route('get', '/events/:id', (call, request) =>
     getEvent(call, pathId(request), parse(originQuerySchema, request.query)),

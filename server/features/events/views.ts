@@ -1,25 +1,16 @@
 import {statusByClock} from '../../../contract/eventRules';
 import type {EventStatus, LocalEvent} from '../../../contract/events';
-import {distanceMetres, type Point} from '../../../contract/geo';
 import {photoView} from '../photos/views';
+import {distanceView, type Viewpoint} from '../posts/views';
 import {personView} from '../users/views';
 import type {EventRow} from './queries';
-
-interface Viewpoint {
-  mine: boolean;
-  now: Date;
-  /** Where to measure `distance_m` from. */
-  origin?: Point | null;
-}
 
 export function statusOf(event: EventRow, now: Date): EventStatus {
   return event.cancelled ? 'cancelled' : statusByClock(event, now);
 }
 
-export function eventView(
-  event: EventRow,
-  {mine, now, origin}: Viewpoint,
-): LocalEvent {
+export function eventView(event: EventRow, viewpoint: Viewpoint): LocalEvent {
+  const {mine, now} = viewpoint;
   return {
     id: event.id,
     type: event.type,
@@ -32,7 +23,7 @@ export function eventView(
     address: event.address,
     lat: event.lat,
     lng: event.lng,
-    distance_m: origin ? Math.round(distanceMetres(origin, event)) : undefined,
+    distance_m: distanceView(event, viewpoint),
     status: statusOf(event, now),
     anonymous: event.anonymous,
     allow_messages: event.allow_messages,

@@ -2,7 +2,7 @@ import {statusAt} from '../../../contract/itemLife';
 import type {Call} from '../../context';
 import {Problem} from '../../problem';
 import {requireOwnPost, requireVisible} from '../posts/access';
-import {lockPost} from '../posts/writes';
+import {lockPost} from '../posts/queries';
 import {findItems, type ItemRow} from './queries';
 
 export async function requireVisibleItem(

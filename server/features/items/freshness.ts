@@ -11,9 +11,8 @@ import {
   saveGoneReport,
 } from './goneQueries';
 import {reportedGonePush} from './pushes';
-import type {ItemRow} from './queries';
+import {updateItem, type ItemRow} from './queries';
 import {getItem} from './reading';
-import {updateItem} from './writes';
 
 async function countReport(tx: Call, item: ItemRow) {
   await saveGoneReport(tx, item.id);

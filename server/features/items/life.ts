@@ -4,12 +4,11 @@ import type {ItemDetail} from '../../../contract/items';
 import {inTransaction, type Call} from '../../context';
 import {Problem} from '../../problem';
 import {setPhotos} from '../photos/attachments';
-import {requireOwnPost} from '../posts/access';
-import {lockPost} from '../posts/writes';
+import {lockOwnPost} from '../posts/access';
 import {onItemEnded} from '../reservations/service';
-import {lockOwnActiveItem, requireVisibleItem} from './access';
+import {lockOwnActiveItem} from './access';
+import {updateItem} from './queries';
 import {getItem} from './reading';
-import {updateItem} from './writes';
 
 export function extendItem(call: Call, id: string): Promise<ItemDetail> {
   return inTransaction(call, async tx => {
@@ -37,9 +36,7 @@ export function markTaken(call: Call, id: string): Promise<ItemDetail> {
 /** The row stays, for My posts, its threads and the posting limit. */
 export function deleteItem(call: Call, id: string): Promise<void> {
   return inTransaction(call, async tx => {
-    await requireOwnPost(tx, {type: 'item', id});
-    await lockPost(tx.db, {type: 'item', id});
-    await requireVisibleItem(tx, id);
+    await lockOwnPost(tx, {type: 'item', id});
     await updateItem(tx.db, id, {
       status: 'removed',
       cover_photo_id: await setPhotos(tx, {type: 'item', id}, []),

@@ -1,14 +1,16 @@
-import sql from 'sql-template-tag';
+import sql, {type Sql} from 'sql-template-tag';
 import type {
   Condition,
   ItemStatus,
   LocationType,
 } from '../../../contract/items';
 import type {Category} from '../../../contract/posts';
+import {searchWords} from '../../../contract/searchWords';
 import type {Call, Work} from '../../context';
-import {pageByTime} from '../../db/paging';
+import type {Database} from '../../db/database';
+import {findPage, newestFirst} from '../../db/paging';
 import {photosOf, type PhotoRow} from '../photos/queries';
-import type {Attributed} from '../posts/visibility';
+import {insertPost, updatePost, type PostColumns} from '../posts/queries';
 import type {PersonColumns} from '../users/views';
 
 export interface ItemColumns {
@@ -37,9 +39,7 @@ export interface ItemColumns {
   expires_at: Date;
 }
 
-export interface ItemRow extends ItemColumns, Attributed, PersonColumns {
-  /** Deleted by its owner, or hidden by a moderator. */
-  withdrawn: boolean;
+export interface ItemRow extends ItemColumns, PostColumns, PersonColumns {
   photos: PhotoRow[];
 }
 
@@ -70,9 +70,45 @@ export async function findItems(
   );
 }
 
-export function findOwnItems({db, viewer}: Call, cursor: string | undefined) {
-  const newest = {time: sql`items.created_at`, id: sql`items.id`};
-  return db.rows<ItemRow>(sql`
+export function findOwnItems({db, viewer}: Call, cursor?: string) {
+  const query = sql`
     select ${ITEM_ROW} from items join users on users.id = owner_id
-    where owner_id = ${viewer.id} ${pageByTime(newest, 'desc', cursor)}`);
+    where owner_id = ${viewer.id}`;
+  return findPage<ItemRow>(db, query, newestFirst('items'), cursor);
+}
+
+type Defaulted =
+  | 'id'
+  | 'owner_id'
+  | 'created_at'
+  | 'status'
+  | 'reserved'
+  | 'extended'
+  | 'gone_reports'
+  | 'still_there_at';
+
+type NewColumns = Omit<ItemColumns, Defaulted> & {
+  search_words: Sql;
+  title_words: string[];
+  cover_photo_id: string | null;
+};
+
+export type ChangedColumns = Partial<
+  ItemColumns & NewColumns & {expiry_reminded: boolean; taken_at: Date}
+>;
+
+export function wordColumnsOf(item: {title: string; description: string}) {
+  const words = searchWords(`${item.title} ${item.description}`);
+  return {
+    search_words: sql`array_to_tsvector(${words}::text[])`,
+    title_words: searchWords(item.title),
+  };
+}
+
+export function insertItem(tx: Call, id: string, columns: NewColumns) {
+  return insertPost(tx, {type: 'item', id}, columns);
+}
+
+export function updateItem(db: Database, id: string, columns: ChangedColumns) {
+  return updatePost(db, {type: 'item', id}, columns);
 }

@@ -2,40 +2,41 @@ import type {Page} from '../../../contract/fields';
 import type {Point} from '../../../contract/geo';
 import type {Item, ItemDetail} from '../../../contract/items';
 import type {Call} from '../../context';
-import {timeKey, toPage} from '../../db/paging';
-import {findSharedPlace} from '../threads/addresses';
+import type {RowPage} from '../../db/paging';
+import {viewpointOn} from '../posts/views';
+import {findSharedPlace} from '../threads/messageQueries';
 import {requireVisibleItem} from './access';
 import {hasReportedGone} from './goneQueries';
-import {findOwnItems} from './queries';
+import {findOwnItems, type ItemRow} from './queries';
 import {itemView} from './views';
 
 export async function getItem(
   call: Call,
   id: string,
-  origin: Point | null = null,
+  origin?: Point | null,
 ): Promise<ItemDetail> {
   const item = await requireVisibleItem(call, id);
-  const mine = item.owner_id === call.viewer.id;
+  const viewpoint = viewpointOn(call, item, origin);
   const shared =
-    !mine && item.location_type === 'home'
+    !viewpoint.mine && item.location_type === 'home'
       ? await findSharedPlace(call, id)
       : null;
   return {
-    ...itemView(item, {mine, now: call.now, origin, shared}),
+    ...itemView(item, {...viewpoint, shared}),
     address_shared: Boolean(shared),
     reported_gone: item.gone_reports > 0 && (await hasReportedGone(call, id)),
   };
 }
 
-export async function listOwnItems(
+export function itemPage(
   call: Call,
-  {cursor}: {cursor?: string},
-): Promise<Page<'items', Item>> {
-  const {rows, next_cursor} = toPage(await findOwnItems(call, cursor), item =>
-    timeKey(item.created_at, item.id),
-  );
-  return {
-    items: rows.map(item => itemView(item, {mine: true, now: call.now})),
-    next_cursor,
-  };
+  {rows, next_cursor}: RowPage<ItemRow>,
+  origin?: Point,
+): Page<'items', Item> {
+  const items = rows.map(row => itemView(row, viewpointOn(call, row, origin)));
+  return {items, next_cursor};
+}
+
+export async function listOwnItems(call: Call, cursor?: string) {
+  return itemPage(call, await findOwnItems(call, cursor));
 }

@@ -1,12 +1,10 @@
-import {pageQuerySchema} from '../../../contract/fields';
 import {originQuerySchema} from '../../../contract/geo';
 import {itemChangesSchema, newItemSchema} from '../../../contract/items';
 import {pathId, route} from '../../http/route';
-import {parse} from '../../parse';
-import {editItem} from './editing';
+import {parse, parseCursor} from '../../parse';
 import {reportGone, reportStillThere} from './freshness';
 import {deleteItem, extendItem, markTaken} from './life';
-import {postItem} from './posting';
+import {changeItem, createItem} from './posting';
 import {getItem, listOwnItems} from './reading';
 
 const ACTIONS = {
@@ -18,13 +16,13 @@ const ACTIONS = {
 
 export const routes = [
   route('post', '/items', (call, {body}) =>
-    postItem(call, parse(newItemSchema, body)),
+    createItem(call, parse(newItemSchema, body)),
   ),
   route('get', '/items/:id', (call, request) =>
     getItem(call, pathId(request), parse(originQuerySchema, request.query)),
   ),
   route('patch', '/items/:id', (call, request) =>
-    editItem(call, pathId(request), parse(itemChangesSchema, request.body)),
+    changeItem(call, pathId(request), parse(itemChangesSchema, request.body)),
   ),
   route('delete', '/items/:id', (call, request) =>
     deleteItem(call, pathId(request)),
@@ -35,6 +33,6 @@ export const routes = [
     ),
   ),
   route('get', '/me/items', (call, {query}) =>
-    listOwnItems(call, parse(pageQuerySchema, query)),
+    listOwnItems(call, parseCursor(query)),
   ),
 ];

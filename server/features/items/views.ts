@@ -1,18 +1,14 @@
-import {distanceMetres, type Point} from '../../../contract/geo';
 import {statusAt} from '../../../contract/itemLife';
 import type {Item} from '../../../contract/items';
+import type {Place} from '../../../contract/places';
 import {photoView} from '../photos/views';
+import {distanceView, type Viewpoint} from '../posts/views';
 import {personView} from '../users/views';
 import type {ItemRow} from './queries';
 
-/** Who is looking. Without `origin` and `shared`, there are only two kinds. */
-export interface ItemViewpoint {
-  mine: boolean;
-  now: Date;
-  /** Where to measure `distance_m` from. */
-  origin?: Point | null;
+export interface ItemViewpoint extends Viewpoint {
   /** The place that the giver sent to this viewer in a message. */
-  shared?: (Point & {address: string}) | null;
+  shared?: Place | null;
 }
 
 function placeView(item: ItemRow, {mine, shared}: ItemViewpoint) {
@@ -27,7 +23,7 @@ function placeView(item: ItemRow, {mine, shared}: ItemViewpoint) {
 }
 
 export function itemView(item: ItemRow, viewpoint: ItemViewpoint): Item {
-  const {mine, now, origin} = viewpoint;
+  const {mine, now} = viewpoint;
   const place = placeView(item, viewpoint);
   return {
     id: item.id,
@@ -37,7 +33,7 @@ export function itemView(item: ItemRow, viewpoint: ItemViewpoint): Item {
     condition: item.condition,
     location_type: item.location_type,
     ...place,
-    distance_m: origin ? Math.round(distanceMetres(origin, place)) : undefined,
+    distance_m: distanceView(place, viewpoint),
     anonymous: item.anonymous,
     allow_messages: item.allow_messages,
     status: item.withdrawn ? 'removed' : statusAt(item, now),

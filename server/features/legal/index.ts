@@ -1,20 +1,4 @@
-import {publicRoute} from '../../http/route';
-import {sendPage} from '../../pages/page';
 import type {Feature} from '../feature';
-import {contact} from './contact';
-import {privacy} from './privacy';
-import {terms} from './terms';
+import {routes} from './routes';
 
-const PAGES = [
-  {path: '/terms', title: 'Terms of Use', write: terms},
-  {path: '/privacy', title: 'Privacy Policy', write: privacy},
-  {path: '/contact', title: 'Contact us', write: contact},
-];
-
-export const legal: Feature = {
-  routes: PAGES.map(({path, title, write}) =>
-    publicRoute('get', path, async ({settings}, _request, response) =>
-      sendPage(response, {title, body: write(settings)}),
-    ),
-  ),
-};
+export const legal: Feature = {routes};

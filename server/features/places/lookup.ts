@@ -1,6 +1,6 @@
-import sql, {join, type Sql} from 'sql-template-tag';
-import {boundsAround} from '../../../contract/bounds';
+import sql, {type Sql} from 'sql-template-tag';
 import type {Point} from '../../../contract/geo';
+import {inCircle, metresBetween} from '../../db/circle';
 import type {Database} from '../../db/database';
 import {addressLine} from './views';
 
@@ -10,16 +10,14 @@ export const SUBURB_REACH_M = 10_000;
 /** An estimated centre names a point only when it is this much nearer than the rest. */
 const ESTIMATE_HANDICAP_M = 2000;
 
-export function metresFrom({lat, lng}: Point): Sql {
-  return sql`distance_m(${lat}, ${lng}, lat, lng)`;
+const POINT = {lat: sql`lat`, lng: sql`lng`};
+
+export function metresFrom(point: Point): Sql {
+  return metresBetween(POINT, point);
 }
 
 export function within(point: Point, metres: number): Sql {
-  const boxes = boundsAround({...point, radius_km: metres / 1000}).map(
-    ({south, west, north, east}) =>
-      sql`point(lng, lat) <@ box(point(${west}, ${south}), point(${east}, ${north}))`,
-  );
-  return sql`(${join(boxes, ' or ')}) and ${metresFrom(point)} <= ${metres}`;
+  return inCircle(POINT, {...point, radius_km: metres / 1000});
 }
 
 function nearestHouse(db: Database, point: Point, reachM: number) {

@@ -1,7 +1,7 @@
 import {capitalize, uniq} from 'es-toolkit';
 import {plainWords} from '../../../contract/searchWords';
-import {NAME_MARK} from './words';
 import {isStreetType, spellingsOf} from './abbreviations';
+import {NAME_MARK} from './words';
 
 function capitaliseWord(word: string) {
   if (/^[NS][EW]$/.test(word)) {

@@ -1,11 +1,11 @@
 import type {PostRef, PostType} from '../../../contract/posts';
 import type {Call} from '../../context';
 import {notFound, Problem} from '../../problem';
-import {findPost, type PostRow} from './queries';
-import {hasBlocked, type Attributed} from './visibility';
+import {findPost, lockPost, type PostColumns, type PostRow} from './queries';
+import {hasBlocked} from './visibility';
 
 /** A post that is missing, withdrawn or blocked is not there, and nothing says which. */
-export function requireVisible<Row extends Attributed & {withdrawn: boolean}>(
+export function requireVisible<Row extends PostColumns>(
   {viewer}: Call,
   type: PostType,
   post: Row | undefined,
@@ -35,4 +35,10 @@ export async function requireOwnPost(
     );
   }
   return post;
+}
+
+/** The viewer's post stays as it is until the transaction ends. */
+export async function lockOwnPost(tx: Call, ref: PostRef): Promise<void> {
+  await lockPost(tx.db, ref);
+  await requireOwnPost(tx, ref);
 }

@@ -1,4 +1,4 @@
-import {postFeed} from '../feeds/postFeed';
+import {postFeed} from '../posts/feed';
 import {findRequests} from './queries';
 import {requestView} from './views';
 

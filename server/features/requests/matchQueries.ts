@@ -3,7 +3,7 @@ import type {Circle} from '../../../contract/geo';
 import {MATCH_RADIUS_KM} from '../../../contract/requests';
 import type {Call} from '../../context';
 import {withinCircle} from '../../db/circle';
-import {pageByTime} from '../../db/paging';
+import {findPage, newestFirst, type RowPage} from '../../db/paging';
 import {findItems, type ItemRow} from '../items/queries';
 import {publicPointOf} from '../posts/place';
 import {blockedBy} from '../posts/visibility';
@@ -25,28 +25,31 @@ function answersRequest(now: Date) {
 export async function findMatchingItems(
   call: Call,
   request: RequestRow,
-  cursor: string | undefined,
-): Promise<ItemRow[]> {
-  const age = {time: sql`created_at`, id: sql`id`};
+  cursor?: string,
+): Promise<RowPage<ItemRow>> {
   // Materialised, or a request with no match walks every item, newest first.
-  const matches = await call.db.rows<{id: string}>(sql`
+  const query = sql`
     with matches as materialized (
       select items.id, items.created_at from requests, items
       where requests.id = ${request.id} and ${answersRequest(call.now)}
         and ${withinCircle('items', around(request))}
         and not ${blockedBy(call.viewer.id, 'items')})
-    select id from matches where true ${pageByTime(age, 'desc', cursor)}`);
-  return findItems(
-    call,
-    matches.map(item => item.id),
+    select * from matches where true`;
+  const {rows, next_cursor} = await findPage<{id: string; created_at: Date}>(
+    call.db,
+    query,
+    newestFirst('matches'),
+    cursor,
   );
+  const ids = rows.map(({id}) => id);
+  return {rows: await findItems(call, ids), next_cursor};
 }
 
 export function findMatchingRequests(
   call: Call,
   item: ItemRow,
-  cursor: string | undefined,
-): Promise<RequestRow[]> {
+  cursor?: string,
+): Promise<RowPage<RequestRow>> {
   const wantsIt = sql`exists (
     select from items where items.id = ${item.id} and ${answersRequest(call.now)})`;
   return findOpenRequests(call, around(item), cursor, wantsIt);

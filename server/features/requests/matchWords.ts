@@ -1,3 +1,4 @@
+import {uniq} from 'es-toolkit';
 import {searchTerms} from '../../../contract/searchWords';
 
 const FILLERS = new Set(
@@ -14,5 +15,5 @@ export function matchWords(title: string): string[] {
     .filter(({prefix}) => !FILLERS.has(prefix))
     .map(term => term.singular)
     .filter(word => !NUMBER_OR_LONE_LETTER.test(word));
-  return [...new Set(words)];
+  return uniq(words);
 }

@@ -6,19 +6,16 @@ import type {
   RequestStatus,
 } from '../../../contract/requests';
 import type {Call, Work} from '../../context';
-import {pageByTime} from '../../db/paging';
-import {withinRangeOf} from '../feeds/rangeSearch';
+import {withinRangeOf} from '../../db/circle';
+import {findPage, newestFirst} from '../../db/paging';
 import type {PublicPlace} from '../posts/place';
-import {blockedBy, type Attributed} from '../posts/visibility';
+import type {PostColumns} from '../posts/queries';
+import {blockedBy} from '../posts/visibility';
 import type {PersonColumns} from '../users/views';
 
 export interface RequestRow
-  extends NewRequest, PublicPlace, Attributed, PersonColumns {
-  owner_id: string;
+  extends NewRequest, PublicPlace, PostColumns, PersonColumns {
   status: RequestStatus;
-  /** Deleted by its owner, or hidden by a moderator. */
-  withdrawn: boolean;
-  created_at: Date;
 }
 
 const REQUEST_ROWS = sql`
@@ -27,11 +24,6 @@ const REQUEST_ROWS = sql`
     display_name, avatar_photo_id,
     requests.hidden or author_hidden or deleted as withdrawn
   from requests join users on users.id = owner_id`;
-
-function newestFirst(cursor: string | undefined): Sql {
-  const age = {time: sql`requests.created_at`, id: sql`requests.id`};
-  return pageByTime(age, 'desc', cursor);
-}
 
 /** In every state: the caller decides who may see them. */
 export function findRequests({db}: Work, ids: string[]) {
@@ -46,21 +38,21 @@ export function findOpenRequests(
   cursor: string | undefined,
   condition: Sql = sql`true`,
 ) {
-  return db.rows<RequestRow>(sql`
+  const query = sql`
     ${REQUEST_ROWS}
     where status = 'open' and not deleted and not requests.hidden and not author_hidden
       and ${condition} and ${withinRangeOf('requests', circle)}
-      and not ${blockedBy(viewer.id, 'requests')}
-    ${newestFirst(cursor)}`);
+      and not ${blockedBy(viewer.id, 'requests')}`;
+  return findPage<RequestRow>(db, query, newestFirst('requests'), cursor);
 }
 
 export function findOwnRequests(
   {db, viewer}: Call,
   {status, cursor}: OwnRequestsQuery,
 ) {
-  return db.rows<RequestRow>(sql`
+  const query = sql`
     ${REQUEST_ROWS}
     where owner_id = ${viewer.id} and not deleted and not requests.hidden
-      ${status ? sql`and status = ${status}` : empty}
-    ${newestFirst(cursor)}`);
+      ${status ? sql`and status = ${status}` : empty}`;
+  return findPage<RequestRow>(db, query, newestFirst('requests'), cursor);
 }

@@ -6,9 +6,10 @@ import type {
   WantedRequest,
 } from '../../../contract/requests';
 import type {Call} from '../../context';
-import {timeKey, toPage} from '../../db/paging';
+import type {RowPage} from '../../db/paging';
 import {requireTierFor} from '../billing/tierGuard';
 import {requireVisible} from '../posts/access';
+import {viewpointOn} from '../posts/views';
 import {
   findOpenRequests,
   findOwnRequests,
@@ -17,20 +18,15 @@ import {
 } from './queries';
 import {requestView} from './views';
 
-function viewFor({viewer}: Call, origin?: Point | null) {
-  return (request: RequestRow) =>
-    requestView(request, {mine: request.owner_id === viewer.id, origin});
-}
-
 export function requestPage(
   call: Call,
-  found: RequestRow[],
+  {rows, next_cursor}: RowPage<RequestRow>,
   origin?: Point,
 ): Page<'requests', WantedRequest> {
-  const {rows, next_cursor} = toPage(found, request =>
-    timeKey(request.created_at, request.id),
+  const requests = rows.map(row =>
+    requestView(row, viewpointOn(call, row, origin)),
   );
-  return {requests: rows.map(viewFor(call, origin)), next_cursor};
+  return {requests, next_cursor};
 }
 
 export async function requireVisibleRequest(call: Call, id: string) {
@@ -43,7 +39,8 @@ export async function getRequest(
   id: string,
   origin?: Point | null,
 ): Promise<WantedRequest> {
-  return viewFor(call, origin)(await requireVisibleRequest(call, id));
+  const request = await requireVisibleRequest(call, id);
+  return requestView(request, viewpointOn(call, request, origin));
 }
 
 export async function listRequests(call: Call, search: RequestSearch) {

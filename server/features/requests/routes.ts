@@ -1,4 +1,3 @@
-import {pageQuerySchema} from '../../../contract/fields';
 import {originQuerySchema} from '../../../contract/geo';
 import {
   newRequestSchema,
@@ -7,17 +6,15 @@ import {
   requestSearchSchema,
 } from '../../../contract/requests';
 import {pathId, route} from '../../http/route';
-import {parse} from '../../parse';
+import {parse, parseCursor} from '../../parse';
+import {listMatches, listSeekers} from './matches';
 import {
   changeRequest,
   createRequest,
   deleteRequest,
   endRequest,
-} from './asking';
-import {listMatches, listSeekers} from './matches';
+} from './posting';
 import {getRequest, listOwnRequests, listRequests} from './reading';
-
-const cursorIn = (query: unknown) => parse(pageQuerySchema, query).cursor;
 
 export const routes = [
   route('post', '/requests', (call, {body}) =>
@@ -49,9 +46,9 @@ export const routes = [
     endRequest(call, pathId(request), 'closed'),
   ),
   route('get', '/requests/:id/matches', (call, request) =>
-    listMatches(call, pathId(request), cursorIn(request.query)),
+    listMatches(call, pathId(request), parseCursor(request.query)),
   ),
   route('get', '/items/:id/seekers', (call, request) =>
-    listSeekers(call, pathId(request), cursorIn(request.query)),
+    listSeekers(call, pathId(request), parseCursor(request.query)),
   ),
 ];

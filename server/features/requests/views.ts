@@ -1,13 +1,14 @@
-import {distanceMetres, type Point} from '../../../contract/geo';
 import type {WantedRequest} from '../../../contract/requests';
 import {publicPointOf} from '../posts/place';
+import {distanceView, type Viewpoint} from '../posts/views';
 import {personView} from '../users/views';
 import type {RequestRow} from './queries';
 
 export function requestView(
   request: RequestRow,
-  {mine, origin}: {mine: boolean; origin?: Point | null},
+  viewpoint: Viewpoint,
 ): WantedRequest {
+  const {mine} = viewpoint;
   const point = mine ? request : publicPointOf(request);
   return {
     id: request.id,
@@ -18,7 +19,7 @@ export function requestView(
     lng: point.lng,
     approximate: !mine,
     approx_address: request.approx_address,
-    distance_m: origin ? Math.round(distanceMetres(origin, point)) : undefined,
+    distance_m: distanceView(point, viewpoint),
     status: request.status,
     created_at: request.created_at.toISOString(),
     poster: personView(request, {anonymous: false}),

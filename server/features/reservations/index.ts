@@ -1,5 +1,5 @@
 import type {Feature} from '../feature';
-import {remindCollectors} from './reminders';
 import {routes} from './routes';
+import {remindCollectors} from './sweeps';
 
 export const reservations: Feature = {routes, sweeps: [remindCollectors]};

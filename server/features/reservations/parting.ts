@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import type {Call} from '../../context';
-import {threadsOnlySeenBy} from '../threads/queries';
-import {blankAddresses} from '../threads/writes';
+import {blankAddresses} from '../threads/messageQueries';
+import {deleteAbandonedThreads} from '../threads/queries';
 import {endReservations, releaseReservations} from './releasing';
 
 /** A blocker can't open the thread again, so its reservation and their address end now. */
@@ -15,17 +15,11 @@ export async function endHandover(tx: Call, threadId: string): Promise<void> {
   await blankAddresses(tx, sql`thread_id = ${threadId} and sender_id = ${id}`);
 }
 
-/**
- * The first step of deleting an account. A thread stays for its other person, or for
- * the moderator. One behind a block goes, or it would come back once the block had gone.
- */
+/** The first step of deleting an account. */
 export async function leaveThreads(tx: Call): Promise<void> {
   const {id} = tx.viewer;
   await endReservations(tx, sql`owner_id = ${id}`);
   await releaseReservations(tx, sql`other_id = ${id}`, id);
   await blankAddresses(tx, sql`${id} in (sender_id, recipient_id)`);
-  await tx.db.run(sql`
-    delete from threads where id in (
-      ${threadsOnlySeenBy(id)}
-      except select target_id from reports where reporter_id = ${id})`);
+  await deleteAbandonedThreads(tx.db, id);
 }

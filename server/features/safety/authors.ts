@@ -1,7 +1,7 @@
 import type {SafetyTarget} from '../../../contract/safety';
 import type {Call} from '../../context';
 import {notFound, Problem} from '../../problem';
-import {findComments} from '../comments/queries';
+import {findComments, parentOf} from '../comments/queries';
 import {findPost} from '../posts/queries';
 import {findCounterpart} from './queries';
 
@@ -27,12 +27,7 @@ async function findSource(
   }
   if (type === 'comment') {
     const [comment] = await findComments(call.db, [id]);
-    const post =
-      comment?.shown &&
-      (await findPost(call, {
-        type: comment.parent_type,
-        id: comment.parent_id,
-      }));
+    const post = comment?.shown && (await findPost(call, parentOf(comment)));
     return post && !post.withdrawn && {userId: comment.author_id, post};
   }
   const post = await findPost(call, {type, id});

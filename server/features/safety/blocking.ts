@@ -1,7 +1,6 @@
 import type {Page} from '../../../contract/fields';
 import type {Block, SafetyTarget} from '../../../contract/safety';
 import {inTransaction, type Call} from '../../context';
-import {timeKey, toPage} from '../../db/paging';
 import {notFound, Problem} from '../../problem';
 import {endHandover} from '../reservations/parting';
 import {lockViewer} from '../users/queries';
@@ -35,9 +34,7 @@ export async function listBlocks(
   call: Call,
   cursor?: string,
 ): Promise<Page<'blocks', Block>> {
-  const {rows, next_cursor} = toPage(await findBlocksPage(call, cursor), row =>
-    timeKey(row.created_at, row.id),
-  );
+  const {rows, next_cursor} = await findBlocksPage(call, cursor);
   return {blocks: rows.map(blockView), next_cursor};
 }
 

@@ -2,7 +2,7 @@ import sql, {type Sql} from 'sql-template-tag';
 import type {PostRef} from '../../../contract/posts';
 import type {NewReport} from '../../../contract/safety';
 import type {Call} from '../../context';
-import {pageByTime} from '../../db/paging';
+import {findPage, newestFirst} from '../../db/paging';
 import type {PersonColumns} from '../users/views';
 import type {Author} from './authors';
 
@@ -74,10 +74,8 @@ export function saveBlock(
 }
 
 export function findBlocksPage({db, viewer}: Call, cursor?: string) {
-  const order = {time: sql`block.created_at`, id: sql`block.id`};
-  return db.rows<BlockRow>(sql`
-    ${selectBlocks(sql`blocks`)}
-    where blocker_id = ${viewer.id} ${pageByTime(order, 'desc', cursor)}`);
+  const query = sql`${selectBlocks(sql`blocks`)} where blocker_id = ${viewer.id}`;
+  return findPage<BlockRow>(db, query, newestFirst('block'), cursor);
 }
 
 export function deleteBlock({db, viewer}: Call, id: string) {

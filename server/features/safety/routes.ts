@@ -1,7 +1,6 @@
-import {pageQuerySchema} from '../../../contract/fields';
 import {newReportSchema, safetyTargetSchema} from '../../../contract/safety';
 import {pathId, route} from '../../http/route';
-import {parse} from '../../parse';
+import {parse, parseCursor} from '../../parse';
 import {block, listBlocks, unblock} from './blocking';
 import {report} from './reporting';
 
@@ -16,7 +15,7 @@ export const routes = [
     block(call, {target_type: 'thread', target_id: pathId(request)}),
   ),
   route('get', '/blocks', (call, {query}) =>
-    listBlocks(call, parse(pageQuerySchema, query).cursor),
+    listBlocks(call, parseCursor(query)),
   ),
   route('delete', '/blocks/:id', (call, request) =>
     unblock(call, pathId(request)),

@@ -1,7 +1,6 @@
 import sql from 'sql-template-tag';
 import type {Point} from '../../../contract/geo';
 import type {Message} from '../../../contract/messages';
-import type {Place} from '../../../contract/places';
 import {
   isGiverIn,
   type AddressShare,
@@ -11,8 +10,8 @@ import type {Call} from '../../context';
 import {invalid, Problem} from '../../problem';
 import {findItems} from '../items/queries';
 import {requireThread} from './access';
+import {blankAddresses} from './messageQueries';
 import {sendMessage} from './messages';
-import {blankAddresses} from './writes';
 
 function requireGiver(thread: Thread) {
   if (!isGiverIn(thread)) {
@@ -56,15 +55,4 @@ export async function withdrawAddress(
   requireGiver(await requireThread(call, threadId));
   await blankAddresses(call, sql`thread_id = ${threadId}`);
   return requireThread(call, threadId);
-}
-
-/** The address that an item's giver has shared with the viewer, if any. */
-export function findSharedPlace({db, viewer}: Call, itemId: string) {
-  return db.first<Place>(
-    sql`
-      select address, lat, lng from threads join messages on thread_id = threads.id
-      where parent_id = ${itemId} and other_id = ${viewer.id}
-        and address is not null and shown`,
-    {prepared: true},
-  );
 }

@@ -5,9 +5,9 @@ import {READ_ONLY_REASONS, type Thread} from '../../../contract/threads';
 import type {Work} from '../../context';
 import {Problem} from '../../problem';
 import {notifyEach} from '../push/service';
+import {insertMessages, WRITTEN_KINDS, type NewMessage} from './messageQueries';
 import {findSides} from './queries';
 import {threadView} from './views';
-import {insertMessages, WRITTEN_KINDS, type NewMessage} from './writes';
 
 // Made from the recipient's own view, so it names nobody whom the thread doesn't.
 // It never holds an address, because a push can't be withdrawn.

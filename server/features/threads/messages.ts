@@ -3,14 +3,16 @@ import type {Message} from '../../../contract/messages';
 import type {Thread} from '../../../contract/threads';
 import type {Call} from '../../context';
 import {createOnce} from '../../db/idempotency';
-import {timeKey, toPage} from '../../db/paging';
 import {notFound} from '../../problem';
 import {requireAllowance} from '../users/allowance';
 import {requireThread, requireWritableThread} from './access';
 import {deliver} from './delivery';
-import {findMessages, findMessagesPage} from './messageQueries';
+import {
+  findMessages,
+  findMessagesPage,
+  type NewMessage,
+} from './messageQueries';
 import {messageView} from './views';
-import type {NewMessage} from './writes';
 import {WRITING_ALLOWANCE} from './writingLimit';
 
 type Content = Omit<NewMessage, 'id' | 'senderId'>;
@@ -43,10 +45,7 @@ export async function listMessages(
   cursor?: string,
 ): Promise<Page<'messages', Message>> {
   await requireThread(call, threadId);
-  const {rows, next_cursor} = toPage(
-    await findMessagesPage(call.db, threadId, cursor),
-    row => timeKey(row.created_at, row.id),
-  );
+  const {rows, next_cursor} = await findMessagesPage(call.db, threadId, cursor);
   const messages = rows.map(row => messageView(row, call.viewer.id));
   return {messages, next_cursor};
 }

@@ -5,7 +5,8 @@ import type {PostType} from '../../../contract/posts';
 import type {ThreadPost} from '../../../contract/threads';
 import type {Call, Work} from '../../context';
 import type {Database} from '../../db/database';
-import {pageByTime} from '../../db/paging';
+import {findPage} from '../../db/paging';
+import type {PostRow} from '../posts/queries';
 import {blockedBy} from '../posts/visibility';
 import type {PersonColumns} from '../users/views';
 
@@ -33,8 +34,6 @@ export interface SideRow extends PersonColumns {
   shared_place: Place | null;
 }
 
-type ListedSideRow = SideRow & {first_message_at: Date; last_message_at: Date};
-
 // To an asker the counterpart is the post's persona; to its owner, a named person.
 const SIDES = sql`
   thread_sides side
@@ -58,9 +57,8 @@ const postState = (now: Date) => sql`case
   when (select cancelled from events where id = post.id) then 'cancelled'
   else 'ended' end`;
 
-function selectSides<Row extends SideRow>({db, now}: Work, where: Sql) {
-  return db.rows<Row>(
-    sql`
+function selectSides(now: Date, where: Sql) {
+  return sql`
     select side.*, counterpart.display_name, counterpart.avatar_photo_id,
       post.anonymous is true as anonymous, post.allow_messages is true as allow_messages,
       case when not post.withdrawn then json_build_object(
@@ -81,41 +79,49 @@ function selectSides<Row extends SideRow>({db, now}: Work, where: Sql) {
         'kind', kind, 'body', body, 'mine', sender_id is not distinct from side.user_id) as gist
       from messages where thread_id = side.id and shown order by created_at desc limit 1
     ) latest on true
-    where ${UNBLOCKED} and ${where}`,
+    where ${UNBLOCKED} and ${where}`;
+}
+
+/** These users' sides of these threads, less those whose counterpart they've blocked. */
+export function findSides(
+  {db, now}: Work,
+  threadIds: string[],
+  userIds: string[],
+) {
+  const wanted = sql`side.id = any(${threadIds}) and side.user_id = any(${userIds})`;
+  return db.rows<SideRow>(selectSides(now, wanted), {prepared: true});
+}
+
+export function findInboxPage({db, viewer, now}: Call, cursor?: string) {
+  const listed = sql`side.user_id = ${viewer.id}
+    and side.last_message_at is not null and latest.gist is not null`;
+  return findPage<SideRow>(
+    db,
+    selectSides(now, listed),
+    {table: 'side', column: 'last_message_at', direction: 'desc'},
+    cursor,
     {prepared: true},
   );
 }
 
-/** These users' sides of these threads, less those whose counterpart they've blocked. */
-export function findSides(work: Work, threadIds: string[], userIds: string[]) {
-  return selectSides(
-    work,
-    sql`side.id = any(${threadIds}) and side.user_id = any(${userIds})`,
-  );
-}
-
-export function findInboxPage(call: Call, cursor?: string) {
-  const order = {time: sql`side.last_message_at`, id: sql`side.id`};
-  return selectSides<ListedSideRow>(
-    call,
-    sql`side.user_id = ${call.viewer.id}
-      and side.last_message_at is not null and latest.gist is not null
-      ${pageByTime(order, 'desc', cursor)}`,
-  );
-}
-
-export function findAskersPage(call: Call, postId: string, cursor?: string) {
-  const order = {time: sql`side.first_message_at`, id: sql`side.id`};
-  return selectSides<ListedSideRow>(
-    call,
-    sql`side.parent_id = ${postId} and side.owns_post and latest.gist is not null
-      ${pageByTime(order, 'asc', cursor)}`,
+export function findAskersPage(
+  {db, now}: Work,
+  postId: string,
+  cursor?: string,
+) {
+  const listed = sql`side.parent_id = ${postId} and side.owns_post and latest.gist is not null`;
+  return findPage<SideRow>(
+    db,
+    selectSides(now, listed),
+    {table: 'side', column: 'first_message_at', direction: 'asc'},
+    cursor,
+    {prepared: true},
   );
 }
 
 /** Only a message from someone on the user's block list needs its thread looked up. */
 export async function countUnread(db: Database, userId: string) {
-  const unread = await db.first<{count: number}>(
+  const {count} = await db.one<{count: number}>(
     sql`
     select count(*)::int from messages
     where recipient_id = ${userId} and ${UNREAD} and case
@@ -124,14 +130,19 @@ export async function countUnread(db: Database, userId: string) {
       else true end`,
     {prepared: true},
   );
-  return unread?.count ?? 0;
+  return count;
 }
 
-/** Selects the ids of a user's threads that the other person can't open, or has no need to. */
-export function threadsOnlySeenBy(userId: string): Sql {
-  return sql`
-    select side.id from ${SIDES} where side.counterpart_id = ${userId}
-      and (side.user_id is null or side.first_message_at is null or not ${UNBLOCKED})`;
+/**
+ * For a user who is leaving. A thread stays for its other person, or for the moderator.
+ * One behind a block goes, or it would come back once the block had gone.
+ */
+export async function deleteAbandonedThreads(db: Database, userId: string) {
+  await db.run(sql`
+    delete from threads where id in (
+      select side.id from ${SIDES} where side.counterpart_id = ${userId}
+        and (side.user_id is null or side.first_message_at is null or not ${UNBLOCKED})
+      except select target_id from reports where reporter_id = ${userId})`);
 }
 
 export interface ThreadPeople {
@@ -144,4 +155,12 @@ export function findThreadsOfPosts(db: Database, postIds: string[]) {
   return db.rows<ThreadPeople & {started: boolean}>(sql`
     select id, owner_id, other_id, first_message_at is not null as started
     from threads where parent_id = any(${postIds})`);
+}
+
+export function upsertThread({db, viewer}: Call, post: PostRow) {
+  return db.one<{id: string}>(sql`
+    insert into threads (parent_type, parent_id, owner_id, other_id)
+    values (${post.type}, ${post.id}, ${post.owner_id}, ${viewer.id})
+    on conflict (parent_id, other_id) do update set parent_type = excluded.parent_type
+    returning id`);
 }

@@ -1,27 +1,23 @@
-import {pageQuerySchema} from '../../../contract/fields';
 import {newMessageSchema} from '../../../contract/messages';
 import {postTypeSchema} from '../../../contract/posts';
 import {addressShareSchema, newThreadSchema} from '../../../contract/threads';
 import {pathId, route} from '../../http/route';
-import {parse} from '../../parse';
+import {parse, parseCursor} from '../../parse';
 import {requireThread} from './access';
 import {shareAddress, withdrawAddress} from './addresses';
 import {listMessages, sendMessage} from './messages';
 import {listAskers, listInbox, openThread, readThread} from './service';
-
-const cursorOf = ({query}: {query: unknown}) =>
-  parse(pageQuerySchema, query).cursor;
 
 export const routes = [
   route('post', '/threads', (call, {body}) =>
     openThread(call, parse(newThreadSchema, body)),
   ),
   route('get', '/threads', (call, request) =>
-    listInbox(call, cursorOf(request)),
+    listInbox(call, parseCursor(request.query)),
   ),
   ...postTypeSchema.options.map(type =>
     route('get', `/${type}s/:id/threads`, (call, request) =>
-      listAskers(call, {type, id: pathId(request)}, cursorOf(request)),
+      listAskers(call, {type, id: pathId(request)}, parseCursor(request.query)),
     ),
   ),
   route('get', '/threads/:id', (call, request) =>
@@ -31,7 +27,7 @@ export const routes = [
     readThread(call, pathId(request)),
   ),
   route('get', '/threads/:id/messages', (call, request) =>
-    listMessages(call, pathId(request), cursorOf(request)),
+    listMessages(call, pathId(request), parseCursor(request.query)),
   ),
   route('post', '/threads/:id/messages', (call, request) => {
     const {body} = parse(newMessageSchema, request.body);

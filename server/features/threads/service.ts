@@ -2,14 +2,18 @@ import type {Page} from '../../../contract/fields';
 import type {PostRef} from '../../../contract/posts';
 import type {Inbox, NewThread, Thread} from '../../../contract/threads';
 import {inTransaction, type Call} from '../../context';
-import {timeKey, toPage} from '../../db/paging';
 import {Problem} from '../../problem';
 import {requireOwnPost, requireVisiblePost} from '../posts/access';
 import {lockViewer} from '../users/queries';
 import {requireThread, requireWritableThread} from './access';
-import {countUnread, findAskersPage, findInboxPage} from './queries';
+import {markRead} from './messageQueries';
+import {
+  countUnread,
+  findAskersPage,
+  findInboxPage,
+  upsertThread,
+} from './queries';
 import {threadView} from './views';
-import {markRead, upsertThread} from './writes';
 
 /** The viewer's one thread about a post, new or existing. */
 export function openThread(
@@ -28,13 +32,10 @@ export function openThread(
 }
 
 export async function listInbox(call: Call, cursor?: string): Promise<Inbox> {
-  const [found, unread_count] = await Promise.all([
+  const [{rows, next_cursor}, unread_count] = await Promise.all([
     findInboxPage(call, cursor),
     countUnread(call.db, call.viewer.id),
   ]);
-  const {rows, next_cursor} = toPage(found, side =>
-    timeKey(side.last_message_at, side.id),
-  );
   return {threads: rows.map(threadView), next_cursor, unread_count};
 }
 
@@ -45,10 +46,7 @@ export async function listAskers(
   cursor?: string,
 ): Promise<Page<'threads', Thread>> {
   await requireOwnPost(call, post);
-  const {rows, next_cursor} = toPage(
-    await findAskersPage(call, post.id, cursor),
-    side => timeKey(side.first_message_at, side.id),
-  );
+  const {rows, next_cursor} = await findAskersPage(call, post.id, cursor);
   return {threads: rows.map(threadView), next_cursor};
 }
 

@@ -2,7 +2,7 @@ import {millisecondsInMinute} from 'date-fns/constants';
 import sql from 'sql-template-tag';
 import {LIMITS} from '../../../contract/limits';
 import type {Allowance} from '../users/allowance';
-import {WRITTEN_KINDS} from './writes';
+import {WRITTEN_KINDS} from './messageQueries';
 
 const limit = LIMITS.commentsAndMessagesPerMinute;
 

@@ -1,5 +1,6 @@
 import sql, {empty, type Sql} from 'sql-template-tag';
 import type {AuthProvider} from '../../../contract/account';
+import type {Point} from '../../../contract/geo';
 import type {Call, Work} from '../../context';
 import type {Database} from '../../db/database';
 import type {VerifiedIdentity} from '../../ports/identity';
@@ -17,6 +18,10 @@ export interface UserRow {
   pro_expires_at: Date | null;
   hidden: boolean;
   created_at: Date;
+}
+
+export function homeOf({home_lat: lat, home_lng: lng}: UserRow): Point | null {
+  return lat === null || lng === null ? null : {lat, lng};
 }
 
 export function upsertUser(

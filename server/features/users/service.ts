@@ -4,17 +4,11 @@ import {inTransaction, type Call} from '../../context';
 import {followHome} from '../alerts/service';
 import {setPhotos} from '../photos/attachments';
 import {suburbAt} from '../places/lookup';
-import {lockViewer, readViewer, saveProfile, type UserRow} from './queries';
+import {homeOf, lockViewer, readViewer, saveProfile} from './queries';
 import {meView} from './views';
 
 export async function getMe(call: Call): Promise<Me> {
   return meView(await readViewer(call), call.now);
-}
-
-function homeSuburbOf({db}: Call, {home_lat: lat, home_lng: lng}: UserRow) {
-  return lat === null || lng === null
-    ? ''
-    : suburbAt(db, snapToGrid({lat, lng}));
 }
 
 export function changeProfile(
@@ -29,7 +23,8 @@ export function changeProfile(
       user.avatar_photo_id = await setPhotos(tx, parent, chosen);
     }
     if (changes.home_lat !== undefined) {
-      user.home_suburb = await homeSuburbOf(tx, user);
+      const home = homeOf(user);
+      user.home_suburb = home ? await suburbAt(tx.db, snapToGrid(home)) : '';
       await followHome(tx, user);
     }
     await saveProfile(tx.db, user);

@@ -2,8 +2,8 @@ import {pipeline} from 'node:stream/promises';
 import type pg from 'pg';
 import {from as copyFrom} from 'pg-copy-streams';
 import {readHouseNumber} from '../houseNumbers';
-import type {Entry} from './entries';
 import {displayName, identityOf, searchWordsOf} from '../names';
+import type {Entry} from './entries';
 
 const CHUNK_CHARACTERS = 32_768;
 /** Entries hold no control characters, so one can part their values. */

@@ -1,10 +1,10 @@
 import {compact} from 'es-toolkit';
+import type {Item} from '../../../contract/items';
 import type {PushMessage} from '../../../contract/push';
-import type {NewItemRow} from './matching';
 
 const WHERE = {kerb: 'On the kerb', home: 'From a home'};
 
-export function alertView(item: NewItemRow): PushMessage {
+export function alertPush(item: Item): PushMessage {
   return {
     title: `Free nearby: ${item.title}`,
     body: compact([WHERE[item.location_type], item.approx_address]).join(' · '),

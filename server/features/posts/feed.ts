@@ -15,6 +15,8 @@ import {requireTierFor} from '../billing/tierGuard';
 import {watchersOf} from '../posts/live';
 import {publicPointOf, type PublicPoint} from '../posts/place';
 import {hasBlocked, type Attributed} from '../posts/visibility';
+import type {PostColumns} from './queries';
+import type {Viewpoint} from './views';
 
 /** The columns that the table's trigger names. */
 interface Announced extends Attributed, PublicPoint {
@@ -24,7 +26,7 @@ interface Announced extends Attributed, PublicPoint {
 interface PostFeed<Row, Post> {
   table: 'events' | 'requests';
   find(work: Work, ids: string[]): Promise<Row[]>;
-  view(row: Row, viewpoint: {mine: boolean; now: Date}): Post;
+  view(row: Row, viewpoint: Viewpoint): Post;
   created(post: Post): ServerFrame;
   updated(post: Post | RemovedPost): ServerFrame;
 }
@@ -35,7 +37,7 @@ function covers(circle: FeedCircle, post: Announced | null): boolean {
 }
 
 /** Sends each change of a post to its watchers, and to those who follow where it is or was. */
-export function postFeed<Row extends Attributed & {withdrawn: boolean}, Post>(
+export function postFeed<Row extends PostColumns, Post>(
   feed: PostFeed<Row, Post>,
 ): LiveFeature {
   return live => {

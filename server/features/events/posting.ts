@@ -10,10 +10,10 @@ import {inTransaction, type Call} from '../../context';
 import {parse} from '../../parse';
 import {invalid, Problem} from '../../problem';
 import {setPhotos} from '../photos/attachments';
-import {requireOwnPost} from '../posts/access';
+import {lockOwnPost} from '../posts/access';
 import {createPost} from '../posts/posting';
-import {insertPost, lockPost, updatePost} from '../posts/writes';
-import {noticeCancellation, noticeChanges} from './notices';
+import {insertPost, updatePost} from '../posts/queries';
+import {noticeCancellation, noticeChanges} from './followers';
 import type {EventRow} from './queries';
 import {getEvent, requireVisibleEvent} from './reading';
 import {statusOf} from './views';
@@ -49,8 +49,7 @@ function withChanges(event: EventRow, changes: EventChanges): NewEvent {
 }
 
 async function lockOwnEvent(tx: Call, id: string): Promise<EventRow> {
-  await requireOwnPost(tx, refTo(id));
-  await lockPost(tx.db, refTo(id));
+  await lockOwnPost(tx, refTo(id));
   return requireVisibleEvent(tx, id);
 }
 

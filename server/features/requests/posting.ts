@@ -8,10 +8,10 @@ import {
 import {inTransaction, type Call} from '../../context';
 import {parse} from '../../parse';
 import {Problem} from '../../problem';
-import {requireOwnPost} from '../posts/access';
+import {lockOwnPost, requireOwnPost} from '../posts/access';
 import {areaOf} from '../posts/place';
 import {createPost} from '../posts/posting';
-import {insertPost, lockPost, updatePost} from '../posts/writes';
+import {insertPost, updatePost} from '../posts/queries';
 import {matchWords} from './matchWords';
 import type {RequestRow} from './queries';
 import {getRequest, requireVisibleRequest} from './reading';
@@ -27,8 +27,7 @@ async function columnsOf({db}: Call, request: NewRequest) {
 }
 
 async function lockOwnRequest(tx: Call, id: string): Promise<RequestRow> {
-  await requireOwnPost(tx, refTo(id));
-  await lockPost(tx.db, refTo(id));
+  await lockOwnPost(tx, refTo(id));
   return requireVisibleRequest(tx, id);
 }
 

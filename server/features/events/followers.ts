@@ -4,8 +4,7 @@ import {inTransaction, type Call, type Work} from '../../context';
 import {requireVisiblePost} from '../posts/access';
 import {notify} from '../push/service';
 import {lockViewer} from '../users/queries';
-import {findFollowers, type EventRow} from './queries';
-import {insertCalendarAdd} from './writes';
+import {findFollowers, insertCalendarAdd, type EventRow} from './queries';
 
 // No notice names the host, so none can give an anonymous one away.
 

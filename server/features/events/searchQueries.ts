@@ -1,12 +1,12 @@
 import sql, {empty, type Sql} from 'sql-template-tag';
 import {z} from 'zod';
 import {LISTED_AFTER_END_MS} from '../../../contract/eventRules';
-import type {EventSearch} from '../../../contract/events';
+import {MOST_EVENTS_ON_MAP, type EventSearch} from '../../../contract/events';
 import {idSchema} from '../../../contract/fields';
 import {LIMITS} from '../../../contract/limits';
 import type {Call} from '../../context';
+import {withinRangeOf} from '../../db/circle';
 import {readCursor, toPage, type RowPage} from '../../db/paging';
-import {withinRangeOf} from '../feeds/rangeSearch';
 import {blockedBy} from '../posts/visibility';
 import {EVENT_ROWS, type EventRow} from './queries';
 
@@ -21,7 +21,7 @@ const cursorSchema = z.object({
   id: idSchema,
 });
 
-export function findSoonestEvents(
+function findSoonestEvents(
   {db, viewer}: Call,
   search: EventSearch,
   condition: Sql,
@@ -37,6 +37,11 @@ export function findSoonestEvents(
         and not ${blockedBy(viewer.id, 'events')}
       order by starts_at, id limit ${limit}))
     order by starts_at, events.id`);
+}
+
+export function findEventsOnMap(call: Call, search: EventSearch) {
+  const notOver = sql`ends_at > ${call.now}`;
+  return findSoonestEvents(call, search, notOver, MOST_EVENTS_ON_MAP);
 }
 
 /** By start time, with the events that have ended after all the others. */
