@@ -203,3 +203,12 @@ it('calls an item new until its pin is opened, or for five minutes', async () =>
   tab.tick();
   expect(screen.queryByText(/new nearby/)).toBeNull();
 });
+
+it('moves the blue dot as the user walks, and searches nothing again', async () => {
+  const {get, locate} = await showNearbyScreen(answerWith([]));
+  const fix = travel(HERE, 0, 80);
+  locate.mockResolvedValue({status: 'found', fix});
+  await wait(11_000);
+  expect(screen.getByText('You are here').dataset.lat).toBe(String(fix.lat));
+  expect(get).not.toHaveBeenCalled();
+});

@@ -23,7 +23,11 @@ const {here, nothing, passThrough} = vi.hoisted(() => ({
 vi.mock('@react-native-vector-icons/ionicons/static', () => ({
   Ionicons: nothing,
 }));
-vi.mock('@react-navigation/native', () => ({useNavigation: nothing}));
+vi.mock('@react-navigation/native', () => ({
+  useNavigation: nothing,
+  useIsFocused: () => true,
+  useScrollToTop: nothing,
+}));
 vi.mock('@shopify/flash-list', async () => ({
   FlashList: (await import('react-native')).FlatList,
 }));
@@ -36,7 +40,7 @@ vi.mock('react-native-keyboard-controller', () => ({
   KeyboardAvoidingView: passThrough,
 }));
 vi.mock('react-native-modal', () => ({}));
-vi.mock('react-native-reanimated', () => ({}));
+vi.mock('react-native-reanimated', () => ({useReducedMotion: () => true}));
 vi.mock('react-native-safe-area-context', () => ({
   useSafeAreaInsets: () => ({top: 0, bottom: 0}),
 }));
@@ -76,9 +80,13 @@ export async function showNearbyScreen(answer) {
   const mapDrawn = vi.fn();
   const maps = {
     Circle: nothing,
-    Marker({accessibilityLabel, onPress}) {
+    Marker({accessibilityLabel, lat, onPress}) {
       markersDrawn(accessibilityLabel);
-      return <mark onClick={onPress}>{accessibilityLabel}</mark>;
+      return (
+        <mark data-lat={lat} onClick={onPress}>
+          {accessibilityLabel}
+        </mark>
+      );
     },
     View: function View({ref, onRegionChange, children}) {
       useImperativeHandle(ref, () => ({moveTo: onRegionChange}));
@@ -86,11 +94,12 @@ export async function showNearbyScreen(answer) {
       return children;
     },
   };
+  const locate = vi.fn(async () => ({status: 'unavailable'}));
   const ticks = createCell(null);
   const clock = {now: () => new Date(), onTick: ticks.subscribe};
 
   const {container} = render(
-    <ServicesProvider value={{maps, clock}}>
+    <ServicesProvider value={{maps, clock, locator: {locate}}}>
       <StoreProvider store={createStore({})}>
         <QueryClientProvider client={new QueryClient()}>
           <MeProvider value={{is_pro: false}}>
@@ -110,6 +119,7 @@ export async function showNearbyScreen(answer) {
 
   return {
     get,
+    locate,
     markersDrawn,
     mapDrawn,
     sent: socket.latest().sent,

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {Circle, Point} from '../../../contract/geo';
 import {useServices} from '../../services/useServices';
 import {makeStyles, RADIUS, useColors} from '../../styles';
+import {useWalkingPoint} from './useWalkingPoint';
 
 const HALO = 36;
 
@@ -20,7 +21,8 @@ export const RadiusCircle = memo(({lat, lng, radius_km}: Circle) => {
   );
 });
 
-export const HereMarker = memo(({lat, lng}: Point) => {
+export const HereMarker = memo((origin: Point) => {
+  const {lat, lng} = useWalkingPoint(origin);
   const {maps} = useServices();
   const styles = useStyles();
   return (
