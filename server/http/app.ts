@@ -2,7 +2,6 @@ import express, {
   type Express,
   type Request,
   type RequestHandler,
-  type Response,
 } from 'express';
 import helmet from 'helmet';
 import {z} from 'zod';
@@ -21,7 +20,12 @@ const headersSchema = z.object({
   'idempotency-key': opaqueString(200).optional(),
 });
 
-const viewerOf = (response: Response): Viewer => response.locals.viewer;
+declare module 'express-serve-static-core' {
+  interface Locals {
+    /** Set on the routes that need a session. */
+    viewer: Viewer;
+  }
+}
 
 /** A key counts on one path, so that a repeat can only give the same kind of record. */
 function idempotencyKeyOf({headers, path}: Request) {
@@ -40,7 +44,7 @@ function answer(
       ? route.handle(
           {
             ...work,
-            viewer: viewerOf(response),
+            viewer: response.locals.viewer,
             idempotencyKey: idempotencyKeyOf(request),
           },
           request,
@@ -75,7 +79,7 @@ function createGuards(
       limitPerMinute(
         REQUESTS_PER_MINUTE,
         'requests',
-        (_request, response) => viewerOf(response).id,
+        (_request, response) => response.locals.viewer.id,
       ),
     ],
   };

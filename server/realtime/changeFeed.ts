@@ -18,6 +18,9 @@ export interface Change<Columns> {
 
 type Announcement = Change<unknown> & {table: string};
 
+/** What a trigger sends. Only a change to an item is numbered. */
+type Payload = Omit<Announcement, 'row' | 'revision'> & {revision?: number};
+
 const callEach = (steps: (() => void)[]) => steps.forEach(step => step());
 
 /** Committed changes from every process, and from the moderator's console. */
@@ -98,7 +101,7 @@ export class ChangeFeed {
       before,
       after,
       revision = this.revision,
-    } = JSON.parse(payload);
+    }: Payload = JSON.parse(payload);
     const change = {table, before, after, row: after ?? before, revision};
     this.revision = revision;
     this.mirrors.forEach(apply => apply(change));

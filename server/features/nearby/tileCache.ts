@@ -4,6 +4,7 @@ import type {Bounds} from '../../../contract/bounds';
 import {MapGrid} from '../../../contract/mapGrid';
 import type {Context} from '../../context';
 import {perProcess} from '../../realtime/perProcess';
+import {publicPointOf} from '../posts/place';
 import {toListing, type Listing, type ListingRow} from './listing';
 import {findListings} from './queries';
 import type {Quad} from './quad';
@@ -27,7 +28,7 @@ class TileCache {
   });
 
   constructor(private readonly context: Pick<Context, 'db' | 'changes'>) {
-    context.changes.onGap(() => this.tiles.clear());
+    context.changes.onDoubt(() => this.tiles.clear());
     context.changes.mirror<ListingRow>('items', ({before, after}) => {
       if (before?.listed) {
         this.update(before, undefined);
@@ -80,7 +81,7 @@ class TileCache {
   }
 
   private update(row: ListingRow, listing: Listing | undefined) {
-    const cell = grid.cellAt({lat: row.public_lat, lng: row.public_lng});
+    const cell = grid.cellAt(publicPointOf(row));
     this.tiles.peek(cell)?.update(row.id, listing);
     this.reweigh(cell);
   }
