@@ -1,6 +1,5 @@
 import {build} from 'esbuild';
-import {cp, readdir, rm} from 'node:fs/promises';
-import path from 'node:path';
+import {cp, rm} from 'node:fs/promises';
 
 const SOURCE = 'server';
 const OUTPUT = 'dist';
@@ -19,9 +18,5 @@ await build({
   logLevel: 'info',
 });
 
-// Migrations and templates go where `assetPath` will look for them.
-for (const file of await readdir(SOURCE, {recursive: true})) {
-  if (!['', '.ts'].includes(path.extname(file))) {
-    await cp(path.join(SOURCE, file), path.join(OUTPUT, file));
-  }
-}
+// Where `assetPath` will look for them.
+await cp(`${SOURCE}/migrations`, `${OUTPUT}/migrations`, {recursive: true});

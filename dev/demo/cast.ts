@@ -4,6 +4,7 @@ import {subMonths} from 'date-fns/subMonths';
 import {zipObject} from 'es-toolkit';
 import {alertRuleSchema, newSavedFilterSchema} from '../../contract/pro';
 import {PRO_PRODUCT_IDS} from '../../contract/products';
+import {isPro} from '../../contract/tiers';
 import type {Call, Viewer, Work} from '../../server/context';
 import {setRule} from '../../server/features/alerts/service';
 import {recordNotification} from '../../server/features/billing/service';
@@ -91,8 +92,7 @@ async function moveIn(
 ): Promise<Viewer> {
   const {user, viewer} = await join(server, work, name);
 
-  const isPro = viewer.proExpiresAt && viewer.proExpiresAt > work.now;
-  if (name === SUBSCRIBER && !isPro) {
+  if (name === SUBSCRIBER && !isPro(viewer.proExpiresAt, work.now)) {
     viewer.proExpiresAt = await subscribe(server, {...work, viewer});
   }
   if (!user.display_name) {

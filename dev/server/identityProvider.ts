@@ -3,6 +3,7 @@ import {exportJWK, generateKeyPair, SignJWT, type JWTPayload} from 'jose';
 import {generateKeyPairSync, hash, randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import type {AddressInfo} from 'node:net';
+import {z} from 'zod';
 import type {AuthProvider, Credentials} from '../../contract/account';
 import {
   APPLE_ISSUER,
@@ -17,6 +18,9 @@ import type {Settings} from '../../server/settings';
 
 const GOOGLE_CLIENT_ID = 'kerbfind-dev.apps.googleusercontent.com';
 const TOKEN_SECONDS = 600;
+
+const grantSchema = z.object({code: z.string()});
+const revocationSchema = z.object({token: z.string()});
 
 export type IdentityProvider = Awaited<
   ReturnType<typeof startIdentityProvider>
@@ -33,10 +37,10 @@ export async function startIdentityProvider(settings: Settings, clock: Clock) {
     .use(express.urlencoded())
     .get('/auth/keys', (_request, response) => response.json({keys}))
     .post('/auth/token', ({body}, response) =>
-      response.json({refresh_token: `refresh-${body.code}`}),
+      response.json({refresh_token: `refresh-${grantSchema.parse(body).code}`}),
     )
     .post('/auth/revoke', ({body}, response) => {
-      revokedTokens.push(body.token);
+      revokedTokens.push(revocationSchema.parse(body).token);
       response.end();
     })
     .listen(0, '127.0.0.1');

@@ -1,3 +1,4 @@
+import {randomBytes} from 'node:crypto';
 import {existsSync} from 'node:fs';
 import {userInfo} from 'node:os';
 import pg from 'pg';
@@ -33,6 +34,10 @@ export function databaseUrlFor(name: string): string {
     user: PGUSER ?? userInfo().username,
   });
   return `postgresql:///${name}?${parameters}`;
+}
+
+export function throwawayDatabaseUrl(): string {
+  return databaseUrlFor(`kerbfind_test_${randomBytes(6).toString('hex')}`);
 }
 
 function adviceFor(error: unknown, {user, host, port}: pg.Client): string {

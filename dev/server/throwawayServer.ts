@@ -1,8 +1,7 @@
-import {randomBytes} from 'node:crypto';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {databaseUrlFor, dropDatabase} from './postgres';
+import {dropDatabase, throwawayDatabaseUrl} from './postgres';
 import {
   startDevServer,
   type DevServer,
@@ -13,9 +12,7 @@ import {
 export async function startThrowawayServer(
   options: Partial<DevServerOptions> = {},
 ): Promise<DevServer> {
-  const databaseUrl = databaseUrlFor(
-    `kerbfind_test_${randomBytes(6).toString('hex')}`,
-  );
+  const databaseUrl = throwawayDatabaseUrl();
   const photoDir = await mkdtemp(path.join(tmpdir(), 'kerbfind-photos-'));
   const server = await startDevServer({
     ...options,

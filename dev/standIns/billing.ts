@@ -1,4 +1,5 @@
 import axios from 'axios';
+import {z} from 'zod';
 import type {
   Billing,
   StoreProduct,
@@ -15,6 +16,7 @@ const PRODUCTS: StoreProduct[] = [
   {id: yearly, period: 'yearly', displayPrice: '$29.99', price: 29.99},
 ];
 const UNFINISHED_KEY = 'standInStore.unfinished';
+const unfinishedSchema = z.object({id: z.string(), signed: z.string()}).array();
 
 interface BillingOptions {
   serverUrl: string;
@@ -54,7 +56,8 @@ export function createStandInBilling(options: BillingOptions): StandInBilling {
   }
 
   async function unfinished(): Promise<StoreTransaction[]> {
-    return JSON.parse((await storage.getItem(UNFINISHED_KEY)) ?? '[]');
+    const stored = await storage.getItem(UNFINISHED_KEY);
+    return unfinishedSchema.parse(JSON.parse(stored ?? '[]'));
   }
 
   const setUnfinished = (list: StoreTransaction[]) =>

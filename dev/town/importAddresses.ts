@@ -1,7 +1,5 @@
-import {mkdtemp, rm, writeFile} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
 import {importPlaces} from '../../server/features/places/import/importPlaces';
+import {withTempFile} from '../tempFile';
 import {BLOCKS, centreOf} from './blocks';
 import {housesOf, type House} from './houses';
 import {suburbOf} from './names';
@@ -23,12 +21,6 @@ export async function importTownAddresses(
   const rows = BLOCKS.filter(block => Math.hypot(...centreOf(block)) < withinM)
     .flatMap(housesOf)
     .map(rowOf);
-  const directory = await mkdtemp(path.join(tmpdir(), 'kerbfind-town-'));
-  const file = path.join(directory, 'wrenmoor.csv');
-  try {
-    await writeFile(file, [OPEN_ADDRESSES_HEADER, ...rows].join('\n'));
-    await importPlaces(databaseUrl, file);
-  } finally {
-    await rm(directory, {recursive: true});
-  }
+  const csv = [OPEN_ADDRESSES_HEADER, ...rows].join('\n');
+  await withTempFile(csv, file => importPlaces(databaseUrl, file));
 }

@@ -16,8 +16,8 @@ async function bundle(entry: string, output: string): Promise<string[]> {
     ...['--entry-file', entry, '--assets-dest', OUTPUT],
     ...['--bundle-output', output, '--sourcemap-output', `${output}.map`],
   ]);
-  const sourceMap = JSON.parse(await readFile(`${output}.map`, 'utf8'));
-  const {sources} = sourceMapSchema.parse(sourceMap);
+  const sourceMap = await readFile(`${output}.map`, 'utf8');
+  const {sources} = sourceMapSchema.parse(JSON.parse(sourceMap));
   if (!sources.includes(`/${entry}`)) {
     throw new Error(
       `The source map doesn’t list /${entry}, so its paths can’t be judged.`,

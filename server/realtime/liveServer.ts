@@ -4,7 +4,7 @@ import {LIMITS} from '../../contract/limits';
 import {HEARTBEAT_MS, LIVE_PATH} from '../../contract/live';
 import type {Context} from '../context';
 import {Connections} from './connections';
-import {converse, type FrameHandlers} from './conversation';
+import {readFrames, type FrameHandlers} from './frames';
 
 const SERVICE_RESTART = 1012;
 
@@ -56,7 +56,7 @@ export async function startLiveServer(
   await changes.start();
   sockets.on('connection', dropWhenSilent);
   sockets.on('connection', socket =>
-    converse(socket, context, connections, handlers),
+    readFrames(socket, context, connections, handlers),
   );
   http.on('upgrade', (request, stream, head) =>
     sockets.handleUpgrade(request, stream, head, socket =>

@@ -1,4 +1,3 @@
-import {postEvent} from '../support/eventFixtures';
 import {freshSpot, offset} from '../support/fixtures';
 import {expect, test} from './support/fixtures';
 import {button, shown, tap} from './support/reading';
@@ -29,7 +28,7 @@ test('Acceptance check 7: Event to calendar', async ({
   await phone.getByRole('tab', {name: 'Events'}).click();
   await expect(shown(phone, 'No events nearby yet')).toBeVisible();
 
-  const event = await postEvent(host, {
+  const event = await host.postEvent({
     ...offset(at, 700),
     title: 'Lemons and herbs',
     type: 'free_food',
@@ -127,13 +126,13 @@ test('The list and the map follow the filter and the clock', async ({
 }) => {
   const at = freshSpot();
   const host = await neighbourhood.signUp('Isla');
-  await postEvent(host, {
+  await host.postEvent({
     ...offset(at, 300),
     title: 'Big sale',
     start: 1,
     end: 3,
   });
-  await postEvent(host, {
+  await host.postEvent({
     ...offset(at, -300),
     title: 'All must go',
     type: 'moving_sale',
@@ -164,7 +163,7 @@ test('The list and the map follow the filter and the clock', async ({
   await passHours(24);
   await expectCards(phone, 'All must go');
 
-  await postEvent(host, {...offset(at, 8000), title: 'Across town'});
+  await host.postEvent({...offset(at, 8000), title: 'Across town'});
   await tap(phone, /Within 5 km/, /10 km/);
   await expectCards(phone, 'Across town', 'All must go');
 });
@@ -179,7 +178,7 @@ test('A Sydney sale as daylight saving starts keeps its time on a phone in Perth
   try {
     const at = freshSpot();
     const host = await signUp('Isla');
-    const {id} = await postEvent(host, at);
+    const {id} = await host.postEvent(at);
     const launch = {target: {type: 'event', id}};
 
     const sydney = await openPhone({user: host, at, launch});

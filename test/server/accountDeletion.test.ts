@@ -3,9 +3,10 @@ import sql, {raw} from 'sql-template-tag';
 import {expect, it} from 'vitest';
 import {SESSION_ENDED} from '../../contract/live';
 import {settleJobs} from '../../dev/server/settle';
+import {ask} from '../support/conversations';
 import {freshSpot} from '../support/fixtures';
+import {setScene} from '../support/scene';
 import {serverPerFile} from '../support/serverPerFile';
-import {setScene} from './everyRoute/scene';
 
 const {server, db, signUp} = await serverPerFile();
 const HOME = {lat: -33.8745713, lng: 151.2046829};
@@ -41,11 +42,7 @@ const lamp = await other.postItem({
   title: 'Lamp',
   location_type: 'home',
 });
-const asked = await owner.post('/threads', {
-  parent_type: 'item',
-  parent_id: lamp.id,
-});
-await owner.post(`/threads/${asked.id}/messages`, {body: 'For me?'});
+const asked = await ask(owner, lamp, 'For me?');
 await other.put(`/threads/${asked.id}/reservation`, {});
 await other.post(`/threads/${asked.id}/share-address`, {
   address: '4 Pemble St',

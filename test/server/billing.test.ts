@@ -7,7 +7,7 @@ import {createSigningChain} from '../../dev/server/store/certificates';
 import {serverPerFile} from '../support/serverPerFile';
 import {firstPeriod, nextPeriod} from '../support/storePeriods';
 
-const {server, signUp, passHours} = await serverPerFile();
+const {server, signUp, signUpAll, passHours} = await serverPerFile();
 const {signTransaction} = server.store;
 
 const now = () => server.clock.now().getTime();
@@ -113,7 +113,7 @@ describe('a purchase', () => {
 
 describe('one subscription serves one account', () => {
   it('is refused to anyone but its buyer, whoever hands it over first', async () => {
-    const [maya, tom] = await Promise.all([signUp('Maya'), signUp('Tom')]);
+    const [maya, tom] = await signUpAll('Maya', 'Tom');
     const answer = await present(tom, firstPeriod(maya, now()));
     expect([answer.status, answer.body.error.code]).toEqual([
       409,
@@ -128,7 +128,7 @@ describe('one subscription serves one account', () => {
     await present(maya, period);
     await maya.delete('/me');
 
-    const heirs = await Promise.all(['A', 'B', 'C'].map(name => signUp(name)));
+    const heirs = await signUpAll('A', 'B', 'C');
     const answers = await Promise.all(heirs.map(heir => present(heir, period)));
     const statuses = answers.map(answer => answer.status);
     expect(statuses.toSorted()).toEqual([200, 409, 409]);
@@ -143,7 +143,7 @@ describe('one subscription serves one account', () => {
   });
 
   it('moves to the account that pays for it next, and an old receipt can’t take it back', async () => {
-    const [maya, tom] = await Promise.all([signUp('Maya'), signUp('Tom')]);
+    const [maya, tom] = await signUpAll('Maya', 'Tom');
     const hers = firstPeriod(maya, now());
     await present(maya, hers);
     await present(tom, nextPeriod(hers, {appAccountToken: tom.id}));

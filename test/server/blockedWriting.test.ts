@@ -3,10 +3,9 @@ import {ask, messagesIn, say} from '../support/conversations';
 import {freshSpot} from '../support/fixtures';
 import {serverPerFile} from '../support/serverPerFile';
 
-const {signUp} = await serverPerFile();
+const {signUpAll} = await serverPerFile();
 
-const people = () =>
-  Promise.all(['Maya', 'Tom', 'Leo'].map(name => signUp(name)));
+const people = () => signUpAll('Maya', 'Tom', 'Leo');
 const block = (blocker, target_type, {id}) =>
   blocker.post('/blocks', {target_type, target_id: id});
 

@@ -1,13 +1,13 @@
 import {expect, it} from 'vitest';
-import {postRequest} from '../support/eventFixtures';
+import {ask} from '../support/conversations';
 import {freshSpot} from '../support/fixtures';
 import {serverPerFile} from '../support/serverPerFile';
 
-const {signUp} = await serverPerFile();
+const {signUpAll} = await serverPerFile();
 
 async function giverWithThreePosts() {
   const spot = freshSpot();
-  const [giver, finder] = [await signUp('Gus'), await signUp('Fay')];
+  const [giver, finder] = await signUpAll('Gus', 'Fay');
   const post = (title, anonymous) =>
     giver.postItem({...spot, title, anonymous, location_type: 'home'});
   return {
@@ -25,11 +25,7 @@ async function giverWithThreePosts() {
       return items.map(item => item.title).sort();
     },
     async reserve(item) {
-      const {id} = await finder.post('/threads', {
-        parent_type: 'item',
-        parent_id: item.id,
-      });
-      await finder.post(`/threads/${id}/messages`, {body: 'Mine?'});
+      const {id} = await ask(finder, item, 'Mine?');
       return giver.put(`/threads/${id}/reservation`, {});
     },
   };
@@ -38,7 +34,7 @@ async function giverWithThreePosts() {
 it('blocking a named person hides no anonymous post', async () => {
   const {spot, giver, finder, named, block, titlesSeen} =
     await giverWithThreePosts();
-  await postRequest(giver, spot);
+  await giver.postRequest(spot);
   await block(named);
   expect(await titlesSeen()).toEqual(['First secret', 'Second secret']);
   expect((await finder.get('/requests', spot)).requests).toEqual([]);

@@ -1,34 +1,25 @@
 import {range} from 'es-toolkit';
 import sql from 'sql-template-tag';
 import {expect, it, vi} from 'vitest';
-import {readAllPages} from '../support/conversations';
 import {freshSpot} from '../support/fixtures';
 import {serverPerFile} from '../support/serverPerFile';
 
-const {server, db, signUp} = await serverPerFile();
+const {server, db, signUpAll} = await serverPerFile();
 
 async function scene(fields = {}) {
-  const [maya, tom, leo] = await Promise.all(
-    ['Maya', 'Tom', 'Leo'].map(name => signUp(name)),
-  );
+  const [maya, tom, leo] = await signUpAll('Maya', 'Tom', 'Leo');
   const item = await maya.postItem({...freshSpot(), ...fields});
   const path = `/items/${item.id}/comments`;
-  async function watch(viewer) {
-    const live = await viewer.listen();
-    live.send({type: 'post.watch', id: item.id});
-    await live.next('post.watching');
-    return live;
-  }
-  return {maya, tom, leo, item, path, watch};
+  return {maya, tom, leo, item, path};
 }
 
 it('reaches the owner and whoever is watching or nearby, even with messages off', async () => {
-  const {maya, tom, leo, item, path, watch} = await scene({
+  const {maya, tom, leo, item, path} = await scene({
     allow_messages: false,
   });
   const sockets = [
     await maya.listen(),
-    await watch(leo),
+    await leo.watch(item),
     await leo.listen(item),
   ];
   const comment = await tom.post(path, {body: ' Is it still there? '});
@@ -49,8 +40,8 @@ it('reaches the owner and whoever is watching or nearby, even with messages off'
 });
 
 it('tags an anonymous giver’s answer, and names nobody', async () => {
-  const {maya, tom, path, watch} = await scene({anonymous: true});
-  const live = await watch(tom);
+  const {maya, tom, item, path} = await scene({anonymous: true});
+  const live = await tom.watch(item);
   await tom.post(path, {body: 'Still there?'});
   await maya.post(path, {body: 'Yes'});
   await live.next('comment.created', ({comment}) => comment.by_owner);
@@ -109,13 +100,13 @@ it('pages newest first, in order within one millisecond', async () => {
     await tom.post(path, {body});
   }
   stopped.mockRestore();
-  const listed = await readAllPages(tom, path, 'comments');
+  const listed = await tom.getAll(path);
   expect(listed.map(({body}) => body).reverse()).toEqual(bodies);
 });
 
 it('is removed by its author, the post’s owner or a moderator, and nobody else', async () => {
-  const {maya, tom, leo, path, watch} = await scene();
-  const live = await watch(leo);
+  const {maya, tom, leo, item, path} = await scene();
+  const live = await leo.watch(item);
   for (const remove of [
     id => tom.delete(`/comments/${id}`),
     id => maya.delete(`/comments/${id}`),

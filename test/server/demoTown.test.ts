@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import {beforeAll, expect, test} from 'vitest';
+import {beforeAll, expect, it} from 'vitest';
 import {categorySchema} from '../../contract/posts';
 import {seedDemo} from '../../dev/demo/seed';
 import {SEQUELS} from '../../dev/demo/sequels';
@@ -42,14 +42,14 @@ const A_FULL_TOWN = {
 
 beforeAll(() => seedDemo(server));
 
-test('no two houses share an address', () => {
+it('no two houses share an address', () => {
   const addresses = BLOCKS.flatMap(housesOf).map(
     ({number, street}) => `${number} ${street}`,
   );
   expect(new Set(addresses).size).toBe(addresses.length);
 });
 
-test('the town has things of every kind, and people talking about them', async () => {
+it('the town has things of every kind, and people talking about them', async () => {
   expect(await whatIsOn()).toEqual(A_FULL_TOWN);
   expect(await titles()).toEqual(expect.arrayContaining(Object.keys(SEQUELS)));
 
@@ -67,7 +67,7 @@ test('the town has things of every kind, and people talking about them', async (
   });
 });
 
-test('seeding again adds nothing, and keeps a changed profile', async () => {
+it('seeding again adds nothing, and keeps a changed profile', async () => {
   const before = await titles();
   const maya = await signUp('Maya B', {subject: 'maya'});
   await seedDemo(server);
@@ -75,7 +75,7 @@ test('seeding again adds nothing, and keeps a changed profile', async () => {
   expect((await maya.get('/me')).display_name).toBe('Maya B');
 });
 
-test('over a year later it is full again, and nothing that a user made is lost', async () => {
+it('over a year later it is full again, and nothing that a user made is lost', async () => {
   const sam = await signInAs('Sam');
   const [demoItem] = (await sam.get('/items', here)).items;
   const comment = await sam.post(`/items/${demoItem.id}/comments`, {

@@ -1,22 +1,19 @@
 import {execFile, spawn} from 'node:child_process';
-import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {createServer} from 'node:net';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {promisify} from 'node:util';
-import {afterAll, expect, onTestFinished, test} from 'vitest';
-import {databaseUrlFor, dropDatabase} from '../../dev/server/postgres';
+import {afterAll, expect, it, onTestFinished} from 'vitest';
+import {dropDatabase, throwawayDatabaseUrl} from '../../dev/server/postgres';
 import {LOCATIONS} from '../../dev/town/plan';
 import {createCaller} from '../support/caller';
 
 const DEV = ['--import', 'tsx', 'dev/main.ts'];
 const EMPTY_SERVER = ['--import', 'tsx', 'dev/server/main.ts', '--empty'];
 
-const databaseUrl = databaseUrlFor(
-  `kerbfind_test_${randomBytes(6).toString('hex')}`,
-);
+const databaseUrl = throwawayDatabaseUrl();
 const directory = await mkdtemp(path.join(tmpdir(), 'kerbfind-'));
 afterAll(async () => {
   await dropDatabase(databaseUrl);
@@ -61,14 +58,14 @@ async function refusingPostgres(code, message) {
   return `postgresql://sam@127.0.0.1:${port}/kerbfind?sslmode=disable`;
 }
 
-test('npm run dev says how to start PostgreSQL when it is absent', async () => {
+it('npm run dev says how to start PostgreSQL when it is absent', async () => {
   const DATABASE_URL = `postgresql:///kerbfind?host=${directory}`;
   expect(await adviceFrom(DEV, {DATABASE_URL})).toMatch(
     /^PostgreSQL doesn’t answer .* start it with: .*postgresql.*$/,
   );
 });
 
-test.for([
+it.for([
   ['28000', 'role "sam" does not exist', /^.*createuser --createdb sam$/],
   ['28P01', 'password authentication failed', /^.*export DATABASE_URL=\S+$/],
 ])(
@@ -79,14 +76,14 @@ test.for([
   },
 );
 
-test('a taken port is answered with another to try', async () => {
+it('a taken port is answered with another to try', async () => {
   const port = await listenOnAFreePort();
   expect(await adviceFrom(EMPTY_SERVER, {PORT: port})).toMatch(
     new RegExp(`^Port ${port} .* PORT=${port + 1} .*$`),
   );
 });
 
-test('--empty serves with no demo data, and stops cleanly', async () => {
+it('--empty serves with no demo data, and stops cleanly', async () => {
   const server = spawn(process.execPath, EMPTY_SERVER, withSettings({}));
   onTestFinished(() => server.kill());
   const [greeting] = await once(server.stdout, 'data');

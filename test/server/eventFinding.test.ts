@@ -1,10 +1,9 @@
 import sql from 'sql-template-tag';
 import {expect, it} from 'vitest';
-import {follow, postEvent} from '../support/eventFixtures';
 import {freshSpot, offset} from '../support/fixtures';
 import {serverPerFile} from '../support/serverPerFile';
 
-const {db, signUp, passHours} = await serverPerFile();
+const {db, signUp, signUpAll, passHours} = await serverPerFile();
 const tom = await signUp('Tom');
 
 const idsOf = events => events.map(event => event.id);
@@ -15,8 +14,8 @@ const mapped = async (query, user = tom) =>
 
 it('goes upcoming, live, ended and off the list as the clock moves', async () => {
   const [host, spot] = [await signUp('Maya'), freshSpot()];
-  const {id} = await postEvent(host, {...spot, start: 1, end: 3});
-  await postEvent(host, {...spot, start: 100});
+  const {id} = await host.postEvent({...spot, start: 1, end: 3});
+  await host.postEvent({...spot, start: 100});
   const statuses = async () => (await listed(spot)).map(event => event.status);
 
   expect(await statuses()).toEqual(['upcoming', 'upcoming']);
@@ -37,7 +36,7 @@ it('goes upcoming, live, ended and off the list as the clock moves', async () =>
 it('lists by start, within the radius and of the chosen types', async () => {
   const [host, spot] = [await signUp('Maya'), freshSpot()];
   const post = (metres, fields) =>
-    postEvent(host, {...offset(spot, metres), ...fields});
+    host.postEvent({...offset(spot, metres), ...fields});
   const late = await post(100, {start: 9, type: 'moving_sale'});
   const early = await post(4990, {start: 2});
   const far = await post(5010, {start: 5, type: 'clear_out'});
@@ -61,7 +60,7 @@ it('pages without repeats or holes while events end', async () => {
       const host = await signUp('Maya');
       return Promise.all(
         Array.from({length: 10}, (_, start) =>
-          postEvent(host, {...spot, start, end: start + 1}),
+          host.postEvent({...spot, start, end: start + 1}),
         ),
       );
     }),
@@ -81,9 +80,9 @@ it('pages without repeats or holes while events end', async () => {
 
 it('takes a cancelled event off the list and map, and a hidden one off everything', async () => {
   const [host, spot] = [await signUp('Maya'), freshSpot()];
-  const live = await follow(tom, 'events', spot);
-  const cancelled = await postEvent(host, spot);
-  const hidden = await postEvent(host, spot);
+  const live = await tom.follow('events', spot);
+  const cancelled = await host.postEvent(spot);
+  const hidden = await host.postEvent(spot);
   await live.next('event.created', ({event}) => event.id === hidden.id);
 
   await host.post(`/events/${cancelled.id}/cancel`);
@@ -102,10 +101,10 @@ it('takes a cancelled event off the list and map, and a hidden one off everythin
 it('tells the host, and those who follow where the event is or was', async () => {
   const [host, here, there] = [await signUp('Maya'), freshSpot(), freshSpot()];
   const own = await host.listen();
-  const near = await follow(tom, 'events', here);
-  const far = await follow(tom, 'events', there);
+  const near = await tom.follow('events', here);
+  const far = await tom.follow('events', there);
 
-  const {id} = await postEvent(host, {...here, anonymous: true});
+  const {id} = await host.postEvent({...here, anonymous: true});
   expect((await own.next('event.created')).event.mine).toBe(true);
   expect((await near.next('event.created')).event).toEqual(
     await tom.get(`/events/${id}`),
@@ -126,10 +125,8 @@ it('tells the host, and those who follow where the event is or was', async () =>
 
 it('tells whoever has an event on screen, wherever they are', async () => {
   const host = await signUp('Maya');
-  const {id} = await postEvent(host, freshSpot());
-  const live = await tom.listen();
-  live.send({type: 'post.watch', id});
-  await live.next('post.watching');
+  const {id} = await host.postEvent(freshSpot());
+  const live = await tom.watch({id});
 
   await host.post(`/events/${id}/comments`, {body: 'Rain is forecast'});
   expect((await live.next('comment.created')).comment.parent_id).toBe(id);
@@ -142,13 +139,13 @@ it('tells whoever has an event on screen, wherever they are', async () => {
 });
 
 it('hides a blocked host’s named events, but not their anonymous ones', async () => {
-  const [host, isla] = [await signUp('Maya'), await signUp('Isla')];
+  const [host, isla] = await signUpAll('Maya', 'Isla');
   const spot = freshSpot();
-  const named = await postEvent(host, spot);
+  const named = await host.postEvent(spot);
   await isla.post('/blocks', {target_type: 'event', target_id: named.id});
-  const live = await follow(isla, 'events', spot);
-  await postEvent(host, spot);
-  const {id} = await postEvent(host, {...spot, anonymous: true});
+  const live = await isla.follow('events', spot);
+  await host.postEvent(spot);
+  const {id} = await host.postEvent({...spot, anonymous: true});
 
   expect((await live.next('event.created')).event.id).toBe(id);
   expect(idsOf(await listed(spot, isla))).toEqual([id]);

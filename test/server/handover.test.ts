@@ -4,14 +4,12 @@ import {ask, messagesIn} from '../support/conversations';
 import {freshSpot, offset} from '../support/fixtures';
 import {serverPerFile} from '../support/serverPerFile';
 
-const {server, signUp, passHours} = await serverPerFile();
+const {server, signUpAll, passHours} = await serverPerFile();
 const address = '18 Quillet St, Wrenmoor';
 
 /** Maya gives away a home item, and Tom and then Leo have asked for it. */
 async function scene(fields = {}) {
-  const [maya, tom, leo] = await Promise.all(
-    ['Maya', 'Tom', 'Leo'].map(name => signUp(name)),
-  );
+  const [maya, tom, leo] = await signUpAll('Maya', 'Tom', 'Leo');
   const home = freshSpot();
   const item = await maya.postItem({...home, location_type: 'home', ...fields});
   const withTom = await ask(tom, item, 'Me please');
@@ -84,11 +82,7 @@ describe('Share address', () => {
 
   it('belongs to whoever answers a request, who must give the pin', async () => {
     const {maya: seeker, tom, home} = await scene();
-    const request = await seeker.post('/requests', {
-      title: 'Jam jars',
-      category: 'homewares',
-      ...home,
-    });
+    const request = await seeker.postRequest(home);
     const thread = await ask(tom, request, 'I have some', 'request');
     const share = (who, body) =>
       who.send('POST', `${thread.path}/share-address`, body);

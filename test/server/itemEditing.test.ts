@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import sql from 'sql-template-tag';
 import {expect, it} from 'vitest';
 import {snapToGrid} from '../../contract/privacyGrid';
-import {freshSpot, offset} from '../support/fixtures';
+import {freshSpot, lifeHours, offset} from '../support/fixtures';
 import {serverPerFile} from '../support/serverPerFile';
 
 const {db, visitor, signUp, passHours} = await serverPerFile();
@@ -14,11 +14,6 @@ async function posted(fields?) {
   const item = await maya.postItem({...spot, ...fields});
   return {maya, item, path: `/items/${item.id}`};
 }
-
-const lifeHours = item =>
-  Math.round(
-    (Date.parse(item.expires_at) - Date.parse(item.created_at)) / 3_600_000,
-  );
 
 it('changes only what an edit names', async () => {
   const {maya, item, path} = await posted({

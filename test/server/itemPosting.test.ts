@@ -1,18 +1,15 @@
-import {randomUUID} from 'node:crypto';
 import {countBy, range} from 'es-toolkit';
+import {randomUUID} from 'node:crypto';
 import {expect, it} from 'vitest';
 import {distanceMetres} from '../../contract/geo';
 import {snapToGrid} from '../../contract/privacyGrid';
 import {addressCsv, loadPlaces} from '../support/addresses';
-import {freshSpot, itemFields, offset} from '../support/fixtures';
+import {freshSpot, itemFields, lifeHours, offset} from '../support/fixtures';
 import {serverPerFile} from '../support/serverPerFile';
 
 const {server, signUp, passHours} = await serverPerFile();
 const tom = await signUp('Tom');
 const spot = freshSpot();
-
-const lifeHours = item =>
-  (Date.parse(item.expires_at) - Date.parse(item.created_at)) / 3_600_000;
 
 it('shows a kerb item at its exact spot, for 72 hours', async () => {
   const maya = await signUp('Maya');

@@ -5,7 +5,7 @@ import {photoForm, plainImage} from '../support/fixtures';
 import {serverPerFile} from '../support/serverPerFile';
 
 const MESSAGE_TOO_BIG = 1009;
-const {db, visitor, signUp} = await serverPerFile({
+const {db, visitor, signUp, signUpAll} = await serverPerFile({
   environment: {REQUESTS_PER_MINUTE: '20', SIGN_INS_PER_MINUTE: '10'},
 });
 
@@ -43,7 +43,7 @@ it('takes 200 photos a day from a user, however they race', async () => {
 });
 
 it('limits each user’s requests apart from another’s', async () => {
-  const [busy, calm] = [await signUp('Busy'), await signUp('Calm')];
+  const [busy, calm] = await signUpAll('Busy', 'Calm');
   const statuses = await statusesOf(20, () => busy.send('GET', '/me'));
   // Signing up took two.
   expect(statuses.filter(status => status === 429)).toHaveLength(2);

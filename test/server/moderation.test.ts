@@ -1,10 +1,11 @@
 import sql, {raw} from 'sql-template-tag';
 import {expect, it} from 'vitest';
 import {SESSION_ENDED} from '../../contract/live';
+import {messagesIn} from '../support/conversations';
+import {setScene} from '../support/scene';
 import {serverPerFile} from '../support/serverPerFile';
-import {setScene} from './everyRoute/scene';
 
-const {db, visitor, signUp} = await serverPerFile();
+const {db, visitor, signUp, passHours} = await serverPerFile();
 const setHidden = (table, {id}, hidden = true) =>
   db.run(sql`update ${raw(table)} set hidden = ${hidden} where id = ${id}`);
 const statusOf = async (caller, path) =>
@@ -99,6 +100,17 @@ it('promises the collector no pickup of a hidden item', async () => {
     post: null,
     reservation: null,
   });
+});
+
+it('sends no notice in a hidden user’s name when their reserved item expires', async () => {
+  const {owner, other, thread} = await setScene(signUp);
+  await owner.put(`${thread.path}/reservation`, {});
+  await setHidden('users', owner);
+
+  await passHours(14 * 24);
+
+  expect(await messagesIn(thread, other)).toMatchObject([{mine: true}]);
+  expect(await other.pushes()).toMatchObject([{body: 'It’s reserved for you'}]);
 });
 
 it('signs out a hidden user for good and hides all they wrote, until undone', async () => {

@@ -3,7 +3,7 @@ import {describe, expect, it} from 'vitest';
 import {MOST_MARKERS} from '../../contract/markers';
 import {freshSpot, offset} from '../support/fixtures';
 import {travel} from '../support/globe';
-import {insertItems, listAllItems} from '../support/itemRows';
+import {insertItems} from '../support/itemRows';
 import {serverPerFile} from '../support/serverPerFile';
 
 const {server, db, signUp} = await serverPerFile({
@@ -146,7 +146,7 @@ it('reaches every item on one spot', async () => {
   expect(clusters).toMatchObject([{count: 160}]);
   const [{lat, lng}] = (await leo.get('/items', spot)).items;
   const bounds = [lat, lng, lat, lng];
-  expect(await listAllItems(leo, {...spot, bounds})).toHaveLength(160);
+  expect(await leo.getAll('/items', {...spot, bounds})).toHaveLength(160);
 });
 
 it.each([

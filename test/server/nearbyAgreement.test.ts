@@ -8,7 +8,7 @@ import {snapToGrid} from '../../contract/privacyGrid';
 import {searchTerms} from '../../contract/searchWords';
 import {blockedBy} from '../../server/features/posts/visibility';
 import {anyPlace, between, travel} from '../support/globe';
-import {insertItems, listAllItems} from '../support/itemRows';
+import {insertItems} from '../support/itemRows';
 import {serverPerFile} from '../support/serverPerFile';
 
 const {server, db, signUp} = await serverPerFile();
@@ -102,13 +102,15 @@ const idsOf = records => records.map(record => record.id);
 async function expectAgreement(query) {
   const map = await finder.get('/items/map', query);
   const expected = await bruteForce(query);
-  expect(idsOf(await listAllItems(finder, query))).toEqual(expected);
+  expect(idsOf(await finder.getAll('/items', query))).toEqual(expected);
   expect([map.total, countItems(map)]).toEqual(Array(2).fill(expected.length));
   expect(expected).toEqual(expect.arrayContaining(idsOf(map.pins)));
   expect(map.pins.length + map.clusters.length).toBeLessThan(MOST_MARKERS + 1);
   for (const {cell, count} of query.bounds ? [] : map.clusters.slice(0, 3)) {
     const bounds = boundsToQuery(new MapGrid(map.level).boundsOf(cell));
-    expect(await listAllItems(finder, {...query, bounds})).toHaveLength(count);
+    expect(await finder.getAll('/items', {...query, bounds})).toHaveLength(
+      count,
+    );
   }
   return map.clusters.length;
 }

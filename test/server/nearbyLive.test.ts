@@ -3,11 +3,11 @@ import {expect, it} from 'vitest';
 import {freshSpot, offset} from '../support/fixtures';
 import {serverPerFile} from '../support/serverPerFile';
 
-const {db, signUp, passHours} = await serverPerFile();
+const {db, signUp, signUpAll, passHours} = await serverPerFile();
 
 async function street(filters?) {
   const spot = freshSpot();
-  const [maya, leo] = [await signUp('Maya'), await signUp('Leo')];
+  const [maya, leo] = await signUpAll('Maya', 'Leo');
   return {spot, maya, leo, live: await leo.listen(spot, filters)};
 }
 

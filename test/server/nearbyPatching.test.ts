@@ -8,11 +8,11 @@ import {MapGrid} from '../../contract/mapGrid';
 import {MOST_MARKERS} from '../../contract/markers';
 import {freshSpot} from '../support/fixtures';
 import {travel} from '../support/globe';
-import {insertItems, listAllItems} from '../support/itemRows';
+import {insertItems} from '../support/itemRows';
 import {serverPerFile} from '../support/serverPerFile';
 
-const {server, db, signUp} = await serverPerFile();
-const [maya, leo] = [await signUp('Maya'), await signUp('Leo')];
+const {server, db, signUpAll} = await serverPerFile();
+const [maya, leo] = await signUpAll('Maya', 'Leo');
 
 const update =
   change =>
@@ -93,7 +93,7 @@ it('lets the app patch any earlier map and list into the latest, from frames alo
         patchList({pages: [page]}, frames, order).pages,
         order,
       );
-      const all = (await listAllItems(leo, query)).map(item => item.id);
+      const all = (await leo.getAll('/items', query)).map(item => item.id);
       expect(rows.map(item => item.id)).toEqual(
         page.next_cursor ? all.slice(0, rows.length) : all,
       );

@@ -1,15 +1,11 @@
+import {range} from 'es-toolkit';
 import {execFile} from 'node:child_process';
 import {promisify} from 'node:util';
-import {range} from 'es-toolkit';
 import sql from 'sql-template-tag';
-import {beforeEach, expect, test} from 'vitest';
+import {beforeEach, expect, it} from 'vitest';
+import {withTempFile} from '../../dev/tempFile';
 import {describeImport} from '../../server/features/places/import/report';
-import {
-  addressCsv,
-  geoNamesRow,
-  loadPlaces,
-  withFile,
-} from '../support/addresses';
+import {addressCsv, geoNamesRow, loadPlaces} from '../support/addresses';
 import {serverPerFile} from '../support/serverPerFile';
 
 const {server, db} = await serverPerFile();
@@ -48,7 +44,7 @@ const FEATURE = JSON.stringify({
   geometry: {type: 'Point', coordinates: [144.5, -37.25]},
 });
 
-test.each(
+it.each(
   Object.entries({
     'a clean CSV': CLEAN,
     'a spreadsheet’s CSV':
@@ -67,7 +63,7 @@ test.each(
   expect(await stored()).toEqual([CAFE_LANE]);
 });
 
-test('a spreadsheet’s number formats are undone, and other numbers kept', async () => {
+it('a spreadsheet’s number formats are undone, and other numbers kept', async () => {
   const numbers = ['7.0', '"14,824"', '2.000', '12 1/2', '12.5'];
   await load(HEADER + numbers.map(n => `144,-37,${n},Elm Rd\n`).join(''));
   expect((await stored()).map(({house}) => house)).toEqual([
@@ -79,7 +75,7 @@ test('a spreadsheet’s number formats are undone, and other numbers kept', asyn
   ]);
 });
 
-test('a house number that a spreadsheet made into a date is skipped, and named', async () => {
+it('a house number that a spreadsheet made into a date is skipped, and named', async () => {
   const dates = ['Mar-27', '1-Dec', '1/12/2027', '01.12.2027', '2027-12-01'];
   const numbers = [...dates, '1-12', '3/27', '10/12-1400'];
   const report = await load(
@@ -91,7 +87,7 @@ test('a house number that a spreadsheet made into a date is skipped, and named',
   expect(report.loaded).toBe(3);
 });
 
-test('files joined end to end are each read by their own header', async () => {
+it('files joined end to end are each read by their own header', async () => {
   const other = '\uFEFFLON,LAT,HASH,NUMBER,STREET\n144,-37,9f3c,7,Elm Rd\n';
   expect(await load(CLEAN + other)).toMatchObject({read: 2, loaded: 2});
   expect(await stored()).toMatchObject([
@@ -102,7 +98,7 @@ test('files joined end to end are each read by their own header', async () => {
 
 const TARN = geoNamesRow({suburb: 'Tarn', lat: -37.25, lng: 144.5});
 
-test.each(
+it.each(
   Object.entries({
     'as published': TARN,
     'with semicolons': TARN.replaceAll('\t', ';').replaceAll('.', ','),
@@ -115,7 +111,7 @@ test.each(
   ).toEqual([{name: 'Tarn', region: 'VIC', lat: -37.25, lng: 144.5}]);
 });
 
-test('it counts what it skipped, and says why and where', async () => {
+it('it counts what it skipped, and says why and where', async () => {
   const report = await load(
     `${CLEAN},,1,Elm Rd\n0,0,1,Elm Rd\n-37,144,1,Elm Rd\n144,-37,NULL,Elm Rd\n144,-37,,Elm Rd\n144,-37,1,unavailable\n144,-37,1,Elm Rd,The Mews,Tarn\n144,-37,1,${'a'.repeat(101)}\n`,
   );
@@ -132,7 +128,7 @@ test('it counts what it skipped, and says why and where', async () => {
   ]);
 });
 
-test('a second run adds nothing, even at the same time, and a moved house moves', async () => {
+it('a second run adds nothing, even at the same time, and a moved house moves', async () => {
   const reports = await Promise.all([load(CLEAN), load(FEATURE)]);
   expect(reports.map(({added}) => added.addresses).sort()).toEqual([0, 1]);
   const {added} = await load(CLEAN.replace('144.5', '144.501'));
@@ -140,7 +136,7 @@ test('a second run adds nothing, even at the same time, and a moved house moves'
   expect(await stored()).toEqual([{...CAFE_LANE, lng: 144.501}]);
 });
 
-test('the same address in two unnamed towns stays two', async () => {
+it('the same address in two unnamed towns stays two', async () => {
   await load(`${HEADER}144,-37,1,Main \\N St\n146,-35,1,Main \\N St\n`);
   expect(await stored()).toMatchObject([
     {name: 'Main \\N St', lng: 144},
@@ -152,7 +148,7 @@ const MANY = addressCsv(
   range(4000).map(number => ({number, street: 'Long Rd', lat: -37, lng: 144})),
 );
 
-test.each([
+it.each([
   [/empty/, ''],
   [/isn’t OpenAddresses CSV/, 'name,price\nchair,5\n'],
   [/no LON or NUMBER column/, 'LAT,STREET\n-37,Elm Rd\n'],
@@ -176,10 +172,10 @@ test.each([
   expect(await stored()).toEqual([CAFE_LANE]);
 });
 
-test('the command needs only DATABASE_URL, and a failure exits with its cause', async () => {
+it('the command needs only DATABASE_URL, and a failure exits with its cause', async () => {
   const {DATABASE_URL} = server.context.settings;
   const [loaded, missing] = await Promise.all([
-    withFile(CLEAN, file => runImporter(file, DATABASE_URL)),
+    withTempFile(CLEAN, file => runImporter(file, DATABASE_URL)),
     runImporter('nowhere.csv', DATABASE_URL),
   ]);
   expect(loaded.stdout).toBe(

@@ -1,6 +1,6 @@
 import {minBy, range} from 'es-toolkit';
 import fc from 'fast-check';
-import {expect, test} from 'vitest';
+import {expect, it} from 'vitest';
 import {distanceMetres} from '../../contract/geo';
 import {addressCsv, geoNamesRow, loadPlaces} from '../support/addresses';
 import {freshSpot, offset} from '../support/fixtures';
@@ -11,11 +11,11 @@ const {server, signUp} = await serverPerFile();
 const maya = await signUp('Maya');
 const namesAt = point => maya.get('/places/at', point);
 
-test('a point has no names where no data is loaded', async () => {
+it('a point has no names where no data is loaded', async () => {
   expect(await namesAt(freshSpot())).toEqual({address: '', public_suburb: ''});
 });
 
-test('OpenAddresses alone gives the house, and the suburb beyond it', async () => {
+it('OpenAddresses alone gives the house, and the suburb beyond it', async () => {
   const spot = freshSpot();
   const street = {street: 'ASHVANE ST', suburb: 'WRENMOOR'};
   await loadPlaces(server, addressCsv([{number: '4/27', ...street, ...spot}]));
@@ -27,7 +27,7 @@ test('OpenAddresses alone gives the house, and the suburb beyond it', async () =
   expect((await namesAt(offset(spot, 11_000))).address).toBe('');
 });
 
-test('GeoNames alone gives the suburb, not a nearer mail centre', async () => {
+it('GeoNames alone gives the suburb, not a nearer mail centre', async () => {
   const spot = freshSpot();
   await loadPlaces(
     server,
@@ -40,7 +40,7 @@ test('GeoNames alone gives the suburb, not a nearer mail centre', async () => {
   });
 });
 
-test('a house with no suburb takes one from a later file', async () => {
+it('a house with no suburb takes one from a later file', async () => {
   const spot = freshSpot();
   await loadPlaces(
     server,
@@ -51,7 +51,7 @@ test('a house with no suburb takes one from a later file', async () => {
   expect((await namesAt(spot)).address).toBe('6 Elm Rd, Tarn');
 });
 
-test('the house next door outranks a nearer suburb centre', async () => {
+it('the house next door outranks a nearer suburb centre', async () => {
   const spot = freshSpot();
   const houses = [0, 2000, 2100].map(northM => ({
     number: northM + 1,
@@ -67,7 +67,7 @@ test('the house next door outranks a nearer suburb centre', async () => {
   expect((await namesAt(spot)).public_suburb).toBe('Pemble');
 });
 
-test('the nearest house is the nearest in metres, far north and across 180', async () => {
+it('the nearest house is the nearest in metres, far north and across 180', async () => {
   const around = fc
     .tuple(fc.nat(359), fc.nat(29_000))
     .map(([bearing, mm]) => travel({lat: 78, lng: 180}, bearing, mm / 1000));

@@ -1,6 +1,6 @@
 import {range} from 'es-toolkit';
 import fc from 'fast-check';
-import {expect, test} from 'vitest';
+import {expect, it} from 'vitest';
 import {addressCsv, geoNamesRow, loadPlaces} from '../support/addresses';
 import {freshSpot, offset} from '../support/fixtures';
 import {serverPerFile} from '../support/serverPerFile';
@@ -58,7 +58,7 @@ async function addresses(q, from?) {
   return (await search(q, from)).map(place => place.address);
 }
 
-test('a number and the start of a street find the house', async () => {
+it('a number and the start of a street find the house', async () => {
   const [first] = await search('27 ash');
   expect(first).toEqual({
     kind: 'address',
@@ -70,7 +70,7 @@ test('a number and the start of a street find the house', async () => {
   });
 });
 
-test('the nearest comes first', async () => {
+it('the nearest comes first', async () => {
   const both = ['27 Ashvane Street, Wrenmoor', '27 Ashvane Rd, Sallowby'];
   expect(await addresses('27 ashvane')).toEqual(both);
   expect(await addresses('27 ashvane', offset(town, 8000))).toEqual(
@@ -78,13 +78,13 @@ test('the nearest comes first', async () => {
   );
 });
 
-test('a letter or two give the nearest matches, from close by and from afar', async () => {
+it('a letter or two give the nearest matches, from close by and from afar', async () => {
   const vales = range(8).map(n => `1 Tarn Way, Vale ${n}`);
   expect(await addresses('1 t')).toEqual(vales);
   expect(await addresses('1 t', offset(town, -50_000))).toEqual(vales);
 });
 
-test.each([
+it.each([
   ['27 ashvane st', '27 Ashvane Street, Wrenmoor'],
   ['27 Ashvane Road', '27 Ashvane Rd, Sallowby'],
   ['27 ashv sall', '27 Ashvane Rd, Sallowby'],
@@ -108,7 +108,7 @@ test.each([
   expect((await search(typed))[0]).toMatchObject({kind: 'address', address});
 });
 
-test('any one typo is forgiven', async () => {
+it('any one typo is forgiven', async () => {
   const word = 'mckinnon';
   const typo = fc
     .tuple(fc.nat(word.length - 1), fc.constantFrom(...'aeiouxz'), fc.nat(3))
@@ -127,13 +127,13 @@ test('any one typo is forgiven', async () => {
   );
 });
 
-test('a unit has its own point', async () => {
+it('a unit has its own point', async () => {
   expect(await search('1400 SW 11th Ave # 2')).toMatchObject([
     offset(town, 540),
   ]);
 });
 
-test('a number that the data lacks gives the street, and is kept', async () => {
+it('a number that the data lacks gives the street, and is kept', async () => {
   expect(await search('2 ashvane st')).toMatchObject([
     {
       kind: 'street',
@@ -144,13 +144,13 @@ test('a number that the data lacks gives the street, and is kept', async () => {
   expect(await addresses('8 mile rd')).toEqual(['8 Mile Rd, Sallowby']);
 });
 
-test('a suburb’s name finds the suburb, not each street in it', async () => {
+it('a suburb’s name finds the suburb, not each street in it', async () => {
   expect(await search('wrenm', {})).toMatchObject([
     {kind: 'suburb', name: 'Wrenmoor', area: 'VIC', distance_m: null},
   ]);
 });
 
-test('suburbs merge by name and state, and nearer streets don’t hide them', async () => {
+it('suburbs merge by name and state, and nearer streets don’t hide them', async () => {
   const places = await search('tarn');
   expect(places).toHaveLength(8);
   expect(places.filter(({kind}) => kind === 'suburb')).toMatchObject([
@@ -161,13 +161,13 @@ test('suburbs merge by name and state, and nearer streets don’t hide them', as
   expect(await search('0801')).toMatchObject([{name: 'Tarn', area: 'VIC'}]);
 });
 
-test('a suburb typed in full leads nearer ones that only begin the same', async () => {
+it('a suburb typed in full leads nearer ones that only begin the same', async () => {
   expect((await addresses('saint orme'))[0]).toBe('St Orme');
   expect((await addresses('st orme vic'))[0]).toBe('St Orme');
   expect((await addresses('st or'))[0]).toBe('St Orme Park 0');
 });
 
-test('no text breaks the search', async () => {
+it('no text breaks the search', async () => {
   const piece = fc.constantFrom(...`'\\%^&|!:*()#/,. 1aé👍`, 'ashvane', 'unit');
   await fc.assert(
     fc.asyncProperty(fc.array(piece, {maxLength: 12}), async pieces => {
@@ -178,7 +178,7 @@ test('no text breaks the search', async () => {
   expect(await search('%')).toEqual([]);
 });
 
-test('bad input is refused by name, and so is a stranger', async () => {
+it('bad input is refused by name, and so is a stranger', async () => {
   for (const [query, field] of [
     ['q=+', 'q'],
     ['q=a%00', 'q'],

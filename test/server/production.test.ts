@@ -1,5 +1,4 @@
 import {execFile} from 'node:child_process';
-import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
 import {readFile, writeFile} from 'node:fs/promises';
 import {request} from 'node:http';
@@ -7,9 +6,9 @@ import {json} from 'node:stream/consumers';
 import {parseEnv, promisify} from 'node:util';
 import {afterAll, expect, it, onTestFinished} from 'vitest';
 import {
-  databaseUrlFor,
   dropDatabase,
   ensureDatabase,
+  throwawayDatabaseUrl,
 } from '../../dev/server/postgres';
 import {devRoutes} from '../../dev/server/routes';
 import {productionSettingsSchema} from '../../server/productionSettings';
@@ -67,9 +66,7 @@ it('names every wrong setting', async () => {
 });
 
 it('migrates a new database when two start together', async () => {
-  const DATABASE_URL = databaseUrlFor(
-    `kerbfind_test_${randomBytes(6).toString('hex')}`,
-  );
+  const DATABASE_URL = throwawayDatabaseUrl();
   await ensureDatabase(DATABASE_URL);
   onTestFinished(() => dropDatabase(DATABASE_URL));
 

@@ -3,7 +3,7 @@ import {expect, it} from 'vitest';
 import {notify} from '../../server/features/push/service';
 import {serverPerFile} from '../support/serverPerFile';
 
-const {db, signUp} = await serverPerFile();
+const {db, signUp, signUpAll} = await serverPerFile();
 const data = {
   type: 'item',
   id: '00000000-0000-0000-0000-000000000000',
@@ -28,7 +28,7 @@ it('drops a push that was still queued at sign-out', async () => {
 });
 
 it('sends nothing for the last user once another has that phone', async () => {
-  const [maya, tom] = [await signUp('Maya'), await signUp('Tom')];
+  const [maya, tom] = await signUpAll('Maya', 'Tom');
   await tom.put('/me/push-token', {token: maya.pushToken});
   await Promise.all([greet(maya), greet(tom)]);
   expect(await maya.pushes()).toMatchObject([{title: 'Hello Tom'}]);

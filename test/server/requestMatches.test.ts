@@ -1,15 +1,14 @@
 import {expect, it} from 'vitest';
 import {snapToGrid} from '../../contract/privacyGrid';
-import {postRequest} from '../support/eventFixtures';
 import {freshSpot, offset} from '../support/fixtures';
 import {serverPerFile} from '../support/serverPerFile';
 
-const {signUp, passHours} = await serverPerFile();
+const {signUpAll, passHours} = await serverPerFile();
 
 async function pair(wanted, offered) {
-  const [seeker, giver] = await Promise.all([signUp('Priya'), signUp('Tom')]);
+  const [seeker, giver] = await signUpAll('Priya', 'Tom');
   const spot = freshSpot();
-  const request = await postRequest(seeker, {
+  const request = await seeker.postRequest({
     ...spot,
     title: 'Desk',
     ...wanted,
@@ -73,7 +72,7 @@ it('hides a match from whoever blocked, and silently', async () => {
 it('shows matches to the owner alone, and never their own posts', async () => {
   const {seeker, giver, request, item, counts} = await pair({}, {});
   await seeker.postItem({lat: item.lat, lng: item.lng, title: 'Desk'});
-  await postRequest(giver, {lat: item.lat, lng: item.lng, title: 'Desk'});
+  await giver.postRequest({lat: item.lat, lng: item.lng, title: 'Desk'});
 
   expect(await counts()).toEqual([1, 1]);
   await expect(giver.get(`/requests/${request.id}/matches`)).rejects.toThrow(

@@ -1,11 +1,10 @@
 import sql from 'sql-template-tag';
 import {expect, it} from 'vitest';
 import {snapToGrid} from '../../contract/privacyGrid';
-import {follow, postRequest} from '../support/eventFixtures';
 import {freshSpot, offset} from '../support/fixtures';
 import {serverPerFile} from '../support/serverPerFile';
 
-const {db, signUp} = await serverPerFile();
+const {db, signUp, signUpAll, passHours} = await serverPerFile();
 const tom = await signUp('Tom');
 
 const idsOf = ({requests}) => requests.map(request => request.id);
@@ -13,9 +12,9 @@ const idsOf = ({requests}) => requests.map(request => request.id);
 it('shows neighbours only the public point, in the radius test too', async () => {
   const priya = await signUp('Priya');
   const centre = snapToGrid(freshSpot());
-  const live = await follow(tom, 'requests', centre);
-  const north = await postRequest(priya, offset(centre, 80));
-  await postRequest(priya, offset(centre, -80));
+  const live = await tom.follow('requests', centre);
+  const north = await priya.postRequest(offset(centre, 80));
+  await priya.postRequest(offset(centre, -80));
 
   const shown = {...centre, approximate: true, mine: false};
   expect(north).toMatchObject({...offset(centre, 80), approximate: false});
@@ -31,7 +30,7 @@ it('shows neighbours only the public point, in the radius test too', async () =>
 
 it('keeps only open requests on the board, live', async () => {
   const [priya, spot] = [await signUp('Priya'), freshSpot()];
-  const live = await follow(tom, 'requests', spot);
+  const live = await tom.follow('requests', spot);
   const endings = [
     ['fulfilled', id => priya.post(`/requests/${id}/fulfilled`)],
     ['closed', id => priya.post(`/requests/${id}/closed`)],
@@ -42,7 +41,7 @@ it('keeps only open requests on the board, live', async () => {
     ],
   ];
   for (const [status, end] of endings) {
-    const {id} = await postRequest(priya, spot);
+    const {id} = await priya.postRequest(spot);
     await live.next('request.created');
     await end(id);
     expect((await live.next('request.updated')).request).toMatchObject({
@@ -53,7 +52,7 @@ it('keeps only open requests on the board, live', async () => {
     expect(answer.status).toBe(status === 'removed' ? 404 : 200);
   }
 
-  const open = await postRequest(priya, spot);
+  const open = await priya.postRequest(spot);
   expect(idsOf(await tom.get('/requests', spot))).toEqual([open.id]);
   expect(idsOf(await priya.get('/me/requests?status=open'))).toEqual([open.id]);
   const {requests} = await priya.get('/me/requests');
@@ -66,7 +65,7 @@ it('keeps only open requests on the board, live', async () => {
 
 it('lets only the seeker change a request, and only while it is open', async () => {
   const priya = await signUp('Priya');
-  const request = await postRequest(priya, {...freshSpot(), note: 'Any size'});
+  const request = await priya.postRequest({...freshSpot(), note: 'Any size'});
   const path = `/requests/${request.id}`;
   const statuses = async user => [
     (await user.send('PATCH', path, {note: 'Pine'})).status,
@@ -97,11 +96,11 @@ it('pages the board, newest first, while new requests arrive', async () => {
   for (const name of ['Priya', 'Noah', 'Isla', 'Leo']) {
     const seeker = await signUp(name);
     for (let count = 0; count < 9; count++) {
-      posted.unshift((await postRequest(seeker, spot)).id);
+      posted.unshift((await seeker.postRequest(spot)).id);
     }
   }
   const first = await tom.get('/requests', spot);
-  await postRequest(tom, spot);
+  await tom.postRequest(spot);
   const second = await tom.get('/requests', {
     ...spot,
     cursor: first.next_cursor,
@@ -109,4 +108,22 @@ it('pages the board, newest first, while new requests arrive', async () => {
 
   expect([...idsOf(first), ...idsOf(second)]).toEqual(posted);
   expect(second.next_cursor).toBeNull();
+});
+
+it('widens a socket’s circle to the free radius once Pro has lapsed', async () => {
+  const [priya, leo] = await signUpAll('Priya', 'Leo');
+  const spot = freshSpot();
+  const live = await leo.listen();
+  await leo.post('/dev/pro', {expires_in_seconds: 3600});
+  live.send({type: 'requests.subscribe', ...spot, radius: 1});
+  await live.next('requests.subscribed');
+  const nextHeard = async () => (await live.next('request.created')).request.id;
+
+  await priya.postRequest(offset(spot, 3000));
+  const near = await priya.postRequest(spot);
+  expect(await nextHeard()).toBe(near.id);
+
+  await passHours(2);
+  const far = await priya.postRequest(offset(spot, 3000));
+  expect(await nextHeard()).toBe(far.id);
 });

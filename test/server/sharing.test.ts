@@ -1,7 +1,6 @@
 import sql from 'sql-template-tag';
 import {expect, it} from 'vitest';
 import {snapToGrid} from '../../contract/privacyGrid';
-import {postEvent} from '../support/eventFixtures';
 import {freshSpot} from '../support/fixtures';
 import {serverPerFile} from '../support/serverPerFile';
 
@@ -66,7 +65,7 @@ it('says what became of an item, and answers 404 once it is deleted', async () =
 });
 
 it('shows an event’s start in its own zone, until a moderator hides it', async () => {
-  const event = await postEvent(maya, {...spot, time_zone: 'Australia/Perth'});
+  const event = await maya.postEvent({...spot, time_zone: 'Australia/Perth'});
   const localTime = new Date(event.starts_at)
     .toLocaleTimeString('en-AU', {
       timeZone: 'Australia/Perth',

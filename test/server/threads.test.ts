@@ -1,14 +1,14 @@
 import {range} from 'es-toolkit';
 import sql, {raw} from 'sql-template-tag';
 import {describe, expect, it, vi} from 'vitest';
-import {ask, messagesIn, readAllPages, say} from '../support/conversations';
+import {ask, messagesIn, say} from '../support/conversations';
 import {freshSpot} from '../support/fixtures';
 import {serverPerFile} from '../support/serverPerFile';
 
-const {server, db, signUp, passHours} = await serverPerFile();
+const {server, db, signUp, signUpAll, passHours} = await serverPerFile();
 
 async function scene(fields = {}) {
-  const [maya, tom] = await Promise.all([signUp('Maya'), signUp('Tom')]);
+  const [maya, tom] = await signUpAll('Maya', 'Tom');
   const item = await maya.postItem({...freshSpot(), ...fields});
   return {maya, tom, item};
 }
@@ -53,7 +53,7 @@ describe('a thread', () => {
 
   it('carries on after its post ends, but none starts', async () => {
     const {maya, tom, item} = await scene();
-    const [leo, isla] = [await signUp('Leo'), await signUp('Isla')];
+    const [leo, isla] = await signUpAll('Leo', 'Isla');
     const started = await ask(tom, item, 'Hello');
     const unstarted = await ask(leo, item);
     await maya.post(`/items/${item.id}/taken`);
@@ -81,8 +81,7 @@ describe('a thread', () => {
     }
     await say(maya, threads[0], 'You were first');
     const ids = threads.map(({id}) => id);
-    const idsAt = async path =>
-      (await readAllPages(maya, path, 'threads')).map(({id}) => id);
+    const idsAt = async path => (await maya.getAll(path)).map(({id}) => id);
 
     expect(await idsAt(`/items/${item.id}/threads`)).toEqual(ids);
     expect(await idsAt('/threads')).toEqual([
@@ -233,11 +232,7 @@ describe('a message', () => {
 
     expect(refused.status).toBe(429);
     expect(refused.body.error.message).toContain('60 comments and messages');
-    const listed = await readAllPages(
-      maya,
-      `${thread.path}/messages`,
-      'messages',
-    );
+    const listed = await maya.getAll(`${thread.path}/messages`);
     expect(listed.map(({body}) => body).reverse()).toEqual(bodies);
     await passHours(1 / 59);
     expect((await trySaying(tom, thread)).status).toBe(200);
@@ -270,4 +265,17 @@ describe('a message', () => {
       expect((await live.next('unread.updated')).unread_count).toBe(1);
     },
   );
+});
+
+it('tells an owner nothing of someone who opened a thread and never wrote', async () => {
+  const {maya, tom, item} = await scene();
+  await ask(tom, item);
+  const live = await maya.listen();
+
+  await maya.patch(`/items/${item.id}`, {title: 'Oak chair'});
+  await live.next('item.updated');
+  await ask(await signUp('Leo'), item, 'Me please');
+  await live.next('unread.updated');
+
+  expect(JSON.stringify(live.frames)).not.toContain('Tom');
 });

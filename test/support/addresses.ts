@@ -1,6 +1,4 @@
-import {mkdtemp, rm, writeFile} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
+import {withTempFile} from '../../dev/tempFile';
 import {importPlaces} from '../../server/features/places/import/importPlaces';
 
 const COLUMNS = {
@@ -35,19 +33,9 @@ export function geoNamesRow({
   return `${[...cells, accuracy].join('\t')}\n`;
 }
 
-export async function withFile(contents, steps) {
-  const folder = await mkdtemp(path.join(tmpdir(), 'kerbfind-places-'));
-  try {
-    await writeFile(path.join(folder, 'places'), contents);
-    return await steps(path.join(folder, 'places'));
-  } finally {
-    await rm(folder, {recursive: true});
-  }
-}
-
 /** Puts a file's contents through the real importer. */
 export function loadPlaces(server, contents) {
-  return withFile(contents, file =>
+  return withTempFile(contents, file =>
     importPlaces(server.context.settings.DATABASE_URL, file),
   );
 }

@@ -29,10 +29,25 @@ export function createCaller(url, token?) {
     return answer.body;
   };
 
+  const get = (path, query?) =>
+    succeed('GET')(query ? `${path}?${new URLSearchParams(query)}` : path);
+
+  /** Every entry of a paged list, which the end of its path names. */
+  async function getAll(path, query?) {
+    const entries = [];
+    let cursor = '';
+    do {
+      const page = await get(path, {...query, cursor});
+      entries.push(...page[path.split('/').at(-1)]);
+      cursor = page.next_cursor;
+    } while (cursor);
+    return entries;
+  }
+
   return {
     send,
-    get: (path, query?) =>
-      succeed('GET')(query ? `${path}?${new URLSearchParams(query)}` : path),
+    get,
+    getAll,
     post: succeed('POST'),
     put: succeed('PUT'),
     patch: succeed('PATCH'),

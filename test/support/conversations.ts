@@ -19,17 +19,3 @@ export function say(sender, thread, body) {
 export async function messagesIn(thread, reader) {
   return (await reader.get(`${thread.path}/messages`)).messages.reverse();
 }
-
-/** Every entry of a paged list. */
-export async function readAllPages(caller, path, plural) {
-  const entries = [];
-  let page = await caller.get(path);
-  for (
-    ;
-    page.next_cursor;
-    page = await caller.get(path, {cursor: page.next_cursor})
-  ) {
-    entries.push(...page[plural]);
-  }
-  return [...entries, ...page[plural]];
-}

@@ -1,3 +1,5 @@
+import {addHours} from 'date-fns/addHours';
+import {differenceInHours} from 'date-fns/differenceInHours';
 import sharp from 'sharp';
 import {METRES_PER_DEGREE, toRadians} from '../../contract/geo';
 
@@ -40,4 +42,21 @@ export function photoForm(bytes, name = 'photo.jpg') {
   const form = new FormData();
   form.append('photo', new Blob([bytes], {type: 'image/jpeg'}), name);
   return form;
+}
+
+/** An event that runs from `start` to `end` hours after `now`. */
+export function eventFields(now, {start = 24, end = start + 4, ...fields}) {
+  return {
+    type: 'garage_sale',
+    title: 'Three-family garage sale',
+    starts_at: addHours(now, start).toISOString(),
+    ends_at: addHours(now, end).toISOString(),
+    time_zone: 'Australia/Sydney',
+    address: '14 Pemble St, Wrenmoor',
+    ...fields,
+  };
+}
+
+export function lifeHours({created_at, expires_at}) {
+  return differenceInHours(expires_at, created_at, {roundingMethod: 'round'});
 }

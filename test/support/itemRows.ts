@@ -28,15 +28,3 @@ export async function insertItems(db, now, items) {
       created_at timestamptz, expires_at timestamptz)`);
   return rows.map(row => row.id);
 }
-
-/** Every page of `GET /items`. */
-export async function listAllItems(user, query) {
-  const items = [];
-  let cursor = '';
-  do {
-    const page = await user.get('/items', {...query, cursor});
-    items.push(...page.items);
-    cursor = page.next_cursor;
-  } while (cursor);
-  return items;
-}

@@ -5,7 +5,7 @@ import {defineJob} from '../../jobs/job';
 import {findItems} from '../items/queries';
 import {itemView} from '../items/views';
 import {notify} from '../push/service';
-import {claimRecipients} from './matching';
+import {claimRecipients} from './matchQueries';
 import {alertPush} from './pushes';
 
 /** Queue it in the transaction that creates the item. */

@@ -1,6 +1,6 @@
 import type {Feature} from '../feature';
 import {sendAlerts} from './delivery';
-import {forgetOldAlerts} from './matching';
+import {forgetOldAlerts} from './matchQueries';
 import {routes} from './routes';
 
 export const alerts: Feature = {

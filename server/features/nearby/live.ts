@@ -1,10 +1,8 @@
 import {uniq} from 'es-toolkit';
 import {subscribeFrameSchema} from '../../../contract/nearby';
-import {proChoiceIn} from '../../../contract/tiers';
 import {parse} from '../../parse';
 import type {LiveFeature} from '../../realtime/liveServer';
-import {requireTierFor} from '../billing/tierGuard';
-import {refreshViewers} from '../sessions/live';
+import {requireTierOnSocket} from '../billing/tierGuard';
 import {fanOut} from './fanOut';
 import {findCachedItems} from './itemCache';
 import type {ListingRow} from './listing';
@@ -23,12 +21,7 @@ export const followItems: LiveFeature = live => {
     async subscribe(connection, frame) {
       const {radius, ...rest} = parse(subscribeFrameSchema, frame);
       const search = {...rest, radius_km: radius};
-      if (proChoiceIn(search)) {
-        // This frame can overtake the news of a purchase or a refund.
-        await refreshViewers(live.db, [connection]);
-      }
-      const caller = {viewer: connection.viewer, now: live.clock.now()};
-      requireTierFor(caller, search);
+      await requireTierOnSocket(live, connection, search);
       if (connection.isOpen) {
         subscriptionsOf(live).set(connection, new Subscription(search));
         connection.send({type: 'subscribed', revision: live.changes.revision});

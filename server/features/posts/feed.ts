@@ -1,22 +1,20 @@
 import {keyBy, memoize} from 'es-toolkit';
-import {distanceMetres} from '../../../contract/geo';
+import {distanceMetres, type Circle} from '../../../contract/geo';
+import {RADIUS_KM} from '../../../contract/limits';
 import type {ServerFrame} from '../../../contract/live';
-import {
-  feedCircleSchema,
-  type FeedCircle,
-  type RemovedPost,
-} from '../../../contract/postFeeds';
-import {beginWork, type Work} from '../../context';
+import {feedCircleSchema, type RemovedPost} from '../../../contract/postFeeds';
+import {isPro, proChoiceIn} from '../../../contract/tiers';
+import {beginWork, type Viewer, type Work} from '../../context';
 import {parse} from '../../parse';
 import type {Change} from '../../realtime/changeFeed';
 import {encodeFrame} from '../../realtime/connection';
 import type {LiveFeature} from '../../realtime/liveServer';
-import {requireTierFor} from '../billing/tierGuard';
-import {watchersOf} from '../posts/live';
-import {publicPointOf, type PublicPoint} from '../posts/place';
-import {hasBlocked, type Attributed} from '../posts/visibility';
+import {requireTierOnSocket} from '../billing/tierGuard';
+import {watchersOf} from './live';
+import {publicPointOf, type PublicPoint} from './place';
 import type {PostColumns} from './queries';
 import type {Viewpoint} from './views';
+import {hasBlocked, type Attributed} from './visibility';
 
 /** The columns that the table's trigger names. */
 interface Announced extends Attributed, PublicPoint {
@@ -31,9 +29,16 @@ interface PostFeed<Row, Post> {
   updated(post: Post | RemovedPost): ServerFrame;
 }
 
-function covers(circle: FeedCircle, post: Announced | null): boolean {
+function covers(circle: Circle, post: Announced | null): boolean {
   const point = post && publicPointOf(post);
-  return !!point && distanceMetres(circle, point) <= circle.radius * 1000;
+  return !!point && distanceMetres(circle, point) <= circle.radius_km * 1000;
+}
+
+/** A circle widens to the free radius when Pro lapses. */
+function circleFor({proExpiresAt}: Viewer, asked: Circle, now: Date): Circle {
+  return proChoiceIn(asked) && !isPro(proExpiresAt, now)
+    ? {...asked, radius_km: RADIUS_KM.freeMin}
+    : asked;
 }
 
 /** Sends each change of a post to its watchers, and to those who follow where it is or was. */
@@ -41,11 +46,12 @@ export function postFeed<Row extends PostColumns, Post>(
   feed: PostFeed<Row, Post>,
 ): LiveFeature {
   return live => {
-    const circles = live.connections.createRegistry<FeedCircle>();
+    const circles = live.connections.createRegistry<Circle>();
 
-    function audienceOf({before, after, row}: Change<Announced>) {
+    function audienceOf({before, after, row}: Change<Announced>, now: Date) {
       const audience = watchersOf(live, row);
-      for (const [connection, circle] of circles) {
+      for (const [connection, asked] of circles) {
+        const circle = circleFor(connection.viewer, asked, now);
         if (covers(circle, after) || covers(circle, before)) {
           audience.add(connection);
         }
@@ -63,7 +69,7 @@ export function postFeed<Row extends PostColumns, Post>(
             : feed.updated({id, status: 'removed'}),
         ),
       );
-      for (const connection of audienceOf(change)) {
+      for (const connection of audienceOf(change, now)) {
         if (!hasBlocked(connection.viewer, row ?? change.row)) {
           connection.sendEncoded(frameFor(connection.viewer.id === owner_id));
         }
@@ -80,12 +86,14 @@ export function postFeed<Row extends PostColumns, Post>(
     });
 
     return {
-      [`${feed.table}.subscribe`](connection, frame) {
-        const circle = parse(feedCircleSchema, frame);
-        const caller = {viewer: connection.viewer, now: live.clock.now()};
-        requireTierFor(caller, {radius_km: circle.radius});
-        circles.set(connection, circle);
-        connection.send({type: `${feed.table}.subscribed`});
+      async [`${feed.table}.subscribe`](connection, frame) {
+        const {lat, lng, radius} = parse(feedCircleSchema, frame);
+        const circle = {lat, lng, radius_km: radius};
+        await requireTierOnSocket(live, connection, circle);
+        if (connection.isOpen) {
+          circles.set(connection, circle);
+          connection.send({type: `${feed.table}.subscribed`});
+        }
       },
     };
   };

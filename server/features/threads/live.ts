@@ -48,7 +48,9 @@ async function announceThreads(live: LiveContext, threads: ThreadPeople[]) {
     live,
     threads.map(row => ({id: row.id, people: [row.owner_id, row.other_id]})),
   );
-  for (const side of sides) {
+  // An owner doesn't learn of an asker until they write.
+  const known = sides.filter(side => side.first_message_at || !side.owns_post);
+  for (const side of known) {
     send(live, side.user_id, {
       type: 'thread.updated',
       thread: threadView(side),

@@ -72,7 +72,10 @@ export interface NewMessage {
   sendKey?: string;
 }
 
-/** Adds the message to each thread, at least a millisecond after the one before it. */
+/**
+ * Adds the message to each thread, at least a millisecond after the one before it.
+ * Nothing is sent in a hidden user's name, not even by a sweep.
+ */
 export function insertMessages(
   {db, now}: Work,
   threadIds: string[],
@@ -85,6 +88,7 @@ export function insertMessages(
         last_message_at = greatest(last_message_at + interval '1 ms', ${now}),
         owner_wrote = owner_wrote or (owner_id = ${senderId} and ${WRITTEN_KINDS.includes(kind)})
       where id = any(${threadIds}) and owner_id is not null and other_id is not null
+        and not (select hidden from users where id = ${senderId})
       returning id, last_message_at,
         case owner_id when ${senderId} then other_id else owner_id end as recipient_id)
     insert into messages (

@@ -1,12 +1,10 @@
 import {expect, it} from 'vitest';
+import {setScene} from '../../support/scene';
 import {serverPerFile} from '../../support/serverPerFile';
-import {setScene} from './scene';
-import {callRoute, ROUTES, SERVED_ROUTES} from './table';
+import {callRoute, ENDS_SOMETHING, ROUTES, SERVED_ROUTES} from './table';
 
 const {visitor, signUp} = await serverPerFile();
 const ROLES = ['owner', 'other', 'stranger', 'signed out'];
-const ENDS_SOMETHING =
-  /^DELETE|\/(taken|cancel|fulfilled|closed|blocks?|sign-out)$/;
 
 let scene = await setScene(signUp);
 

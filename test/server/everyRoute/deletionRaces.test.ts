@@ -3,8 +3,8 @@ import sql from 'sql-template-tag';
 import {expect, it} from 'vitest';
 import {beginWork} from '../../../server/context';
 import {deleteAccount} from '../../../server/features/account/deletion';
+import {setScene} from '../../support/scene';
 import {serverPerFile} from '../../support/serverPerFile';
-import {setScene} from './scene';
 import {callRoute, ROUTES} from './table';
 
 const {server, db, signUp} = await serverPerFile();

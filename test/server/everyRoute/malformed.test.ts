@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {expect, it} from 'vitest';
+import {setScene} from '../../support/scene';
 import {serverPerFile} from '../../support/serverPerFile';
-import {setScene} from './scene';
 import {callRoute, ROUTES} from './table';
 
 const {server, signUp} = await serverPerFile();

@@ -3,10 +3,10 @@ import {distanceMetres} from '../../../contract/geo';
 import {snapToGrid} from '../../../contract/privacyGrid';
 import {createLog} from '../../../server/log';
 import {addressCsv, loadPlaces} from '../../support/addresses';
-import {follow} from '../../support/eventFixtures';
+import {ask} from '../../support/conversations';
 import {plainImage} from '../../support/fixtures';
+import {setScene} from '../../support/scene';
 import {serverPerFile} from '../../support/serverPerFile';
-import {setScene} from './scene';
 import {callRoute, ROUTES} from './table';
 
 const logLines = [];
@@ -41,8 +41,8 @@ await watcher.put('/me/alert-rule', {
 });
 const sockets = [
   await watcher.listen(NEARBY),
-  await follow(watcher, 'events', NEARBY),
-  await follow(watcher, 'requests', NEARBY),
+  await watcher.follow('events', NEARBY),
+  await watcher.follow('requests', NEARBY),
 ];
 
 const scene = await setScene(signUp, {
@@ -63,11 +63,7 @@ await owner.patch('/me', {
 
 async function ownerGetsBusy() {
   const chosen = await signUp('Cleo');
-  const {id} = await chosen.post('/threads', {
-    parent_type: 'item',
-    parent_id: item.id,
-  });
-  await chosen.post(`/threads/${id}/messages`, {body: 'Me please'});
+  const {id} = await ask(chosen, item, 'Me please');
   await owner.post(`/threads/${id}/share-address`, {address: '18 Quillet St'});
   await owner.put(`/threads/${id}/reservation`, {});
   await owner.delete(`/threads/${id}/reservation`);

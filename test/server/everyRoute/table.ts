@@ -1,6 +1,10 @@
 import {features} from '../../../server/features';
-import {eventFields} from '../../support/eventFixtures';
-import {itemFields, photoForm, plainImage} from '../../support/fixtures';
+import {
+  eventFields,
+  itemFields,
+  photoForm,
+  plainImage,
+} from '../../support/fixtures';
 
 const jpeg = await plainImage().jpeg().toBuffer();
 
@@ -184,6 +188,10 @@ export const ROUTES = {
   'POST /auth/sign-out': [USERS],
   'DELETE /me': [USERS],
 };
+
+/** After one of these routes, a scene must be set afresh. */
+export const ENDS_SOMETHING =
+  /^DELETE|\/(taken|cancel|fulfilled|closed|blocks?|sign-out)$/;
 
 export const SERVED_ROUTES = features
   .flatMap(feature => feature.routes)

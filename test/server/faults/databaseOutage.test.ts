@@ -6,7 +6,7 @@ import {serverPerFile} from '../../support/serverPerFile';
 
 const SERVICE_RESTART = 1012;
 const send = vi.fn(async (_token, _message) => 'sent');
-const {server, visitor, signUp} = await serverPerFile({
+const {server, visitor, signUpAll} = await serverPerFile({
   environment: {LOG_LEVEL: 'silent'},
   adapters: {pushSender: {send}},
 });
@@ -34,7 +34,7 @@ async function controlDatabase() {
 it('answers 503 while the database is cut off, then carries on with sockets and jobs', async () => {
   const database = await controlDatabase();
   const spot = freshSpot();
-  const [maya, tom] = [await signUp('Maya'), await signUp('Tom')];
+  const [maya, tom] = await signUpAll('Maya', 'Tom');
   const item = await maya.postItem(spot);
   const comment = body => tom.post(`/items/${item.id}/comments`, {body});
   const before = await tom.listen(spot);

@@ -4,17 +4,18 @@ import {SESSION_ENDED} from '../../../contract/live';
 import {settleJobs} from '../../../dev/server/settle';
 import {notify} from '../../../server/features/push/service';
 import {createCaller} from '../../support/caller';
+import {ask} from '../../support/conversations';
 import {freshSpot, itemFields} from '../../support/fixtures';
 import {serverPerFile} from '../../support/serverPerFile';
-import {startServerProcess} from './serverProcess';
+import {startServerProcess} from '../../support/serverProcess';
 
-const {server, db, signUp, passHours} = await serverPerFile();
+const {server, db, signUp, signUpAll, passHours} = await serverPerFile();
 const {settings} = server.context;
 
 it('carries posts, messages and sign-outs between two processes, and runs each job once', async () => {
   const second = await startServerProcess(settings);
   const spot = freshSpot();
-  const [maya, tom] = [await signUp('Maya'), await signUp('Tom')];
+  const [maya, tom] = await signUpAll('Maya', 'Tom');
   const [mayaThere, tomThere] = [maya, tom].map(({token}) =>
     createCaller(second.url, token),
   );
@@ -25,10 +26,7 @@ it('carries posts, messages and sign-outs between two processes, and runs each j
   expect((await tom.get('/items/map', spot)).total).toBe(1);
   expect((await live.next('item.created')).item.id).toBe(item.id);
 
-  const thread = await tom.post('/threads', {
-    parent_type: 'item',
-    parent_id: item.id,
-  });
+  const thread = await ask(tom, item);
   const bodies = Array.from(
     {length: 12},
     (_, index) => `Message ${10 + index}`,

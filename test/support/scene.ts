@@ -1,5 +1,5 @@
-import {postEvent, postRequest} from '../../support/eventFixtures';
-import {freshSpot} from '../../support/fixtures';
+import {ask} from './conversations';
+import {freshSpot} from './fixtures';
 
 /** One of every record: an owner's posts, and what the other party did about them. */
 export async function setScene(
@@ -19,11 +19,7 @@ export async function setScene(
     photo_ids: [photo.id],
     ...post,
   });
-  const thread = await other.post('/threads', {
-    parent_type: 'item',
-    parent_id: item.id,
-  });
-  await other.post(`/threads/${thread.id}/messages`, {body: 'Is it free?'});
+  const thread = await ask(other, item, 'Is it free?');
   await owner.put('/me/alert-rule', {
     ...spot,
     radius_km: 2,
@@ -39,12 +35,12 @@ export async function setScene(
     photo,
     item,
     thread,
-    event: await postEvent(owner, {
+    event: await owner.postEvent({
       lat: Number(spot.lat.toFixed(2)),
       lng: Number(spot.lng.toFixed(2)),
       anonymous: post.anonymous,
     }),
-    request: await postRequest(owner, {...spot, title: 'Any dining chair'}),
+    request: await owner.postRequest({...spot, title: 'Any dining chair'}),
     comment: await other.post(`/items/${item.id}/comments`, {
       body: 'Still there?',
     }),

@@ -1,16 +1,15 @@
 import {describe, expect, it} from 'vitest';
-import {eventFields, postEvent, postRequest} from '../support/eventFixtures';
-import {freshSpot, offset} from '../support/fixtures';
+import {eventFields, freshSpot, offset} from '../support/fixtures';
 import {serverPerFile} from '../support/serverPerFile';
 
-const {server, signUp, passHours} = await serverPerFile();
+const {server, signUp, signUpAll, passHours} = await serverPerFile();
 const now = () => server.context.clock.now();
 const FOOD = {type: 'free_food', food_kind: 'garden', food_confirmed: true};
 
 describe('the rules, on a new event and on an edit', async () => {
   const host = await signUp('Maya');
   const spot = freshSpot();
-  const sale = await postEvent(host, spot);
+  const sale = await host.postEvent(spot);
 
   it.each([
     ['an end before the start', {start: 5, end: 4}, 'ends_at'],
@@ -43,9 +42,9 @@ describe('the rules, on a new event and on an edit', async () => {
   });
 
   it('takes a time without seconds, and ignores what a host can’t set', async () => {
-    const {id, starts_at} = await postEvent(await signUp('Isla'), spot);
+    const {id, starts_at} = await (await signUp('Isla')).postEvent(spot);
     const minute = starts_at.slice(0, 16);
-    const event = await postEvent(host, {...spot, id, starts_at: `${minute}Z`});
+    const event = await host.postEvent({...spot, id, starts_at: `${minute}Z`});
     const edited = await host.patch(`/events/${event.id}`, {cancelled: true});
     expect(edited.id).not.toBe(id);
     expect(edited).toMatchObject({
@@ -55,7 +54,7 @@ describe('the rules, on a new event and on an edit', async () => {
   });
 
   it('judges one changed field against the others', async () => {
-    const food = await postEvent(host, {...spot, ...FOOD});
+    const food = await host.postEvent({...spot, ...FOOD});
     const path = `/events/${food.id}`;
     for (const change of [
       {starts_at: food.ends_at},
@@ -72,8 +71,8 @@ describe('the rules, on a new event and on an edit', async () => {
   });
 
   it('takes a start in the past, and one 90 days ahead', async () => {
-    const begun = await postEvent(host, {...spot, start: -2, end: 1});
-    const distant = await postEvent(host, {...spot, start: 90 * 24});
+    const begun = await host.postEvent({...spot, start: -2, end: 1});
+    const distant = await host.postEvent({...spot, start: 90 * 24});
     expect([begun.status, distant.status]).toEqual(['live', 'upcoming']);
   });
 });
@@ -82,7 +81,7 @@ it('keeps photos in order, through edits that don’t name them', async () => {
   const host = await signUp('Maya');
   const [first, second] = [await host.uploadPhoto(), await host.uploadPhoto()];
   const photo_ids = [second.id, first.id];
-  const {id} = await postEvent(host, {...freshSpot(), photo_ids});
+  const {id} = await host.postEvent({...freshSpot(), photo_ids});
 
   const edit = async changes =>
     (await host.patch(`/events/${id}`, changes)).photos;
@@ -99,18 +98,18 @@ it('posts once for a repeated key, and shares the daily limit with other posts',
   expect(repeat.id).toBe(first.id);
 
   await host.postItem(spot);
-  await host.delete(`/requests/${(await postRequest(host, spot)).id}`);
+  await host.delete(`/requests/${(await host.postRequest(spot)).id}`);
   const answers = await Promise.all(
     Array.from({length: 12}, () => host.send('POST', '/events', body)),
   );
   expect(answers.filter(answer => answer.status === 200)).toHaveLength(7);
-  await expect(postRequest(host, spot)).rejects.toThrow('429');
+  await expect(host.postRequest(spot)).rejects.toThrow('429');
 });
 
 it('lets only the host edit or cancel, and only while it is on', async () => {
-  const [host, tom] = [await signUp('Maya'), await signUp('Tom')];
-  const cancelled = await postEvent(host, freshSpot());
-  const ended = await postEvent(host, {...freshSpot(), start: 0, end: 1});
+  const [host, tom] = await signUpAll('Maya', 'Tom');
+  const cancelled = await host.postEvent(freshSpot());
+  const ended = await host.postEvent({...freshSpot(), start: 0, end: 1});
   const tryBoth = async (user, {id}) => [
     (await user.send('PATCH', `/events/${id}`, {title: 'Changed'})).status,
     (await user.send('POST', `/events/${id}/cancel`)).status,
@@ -125,10 +124,8 @@ it('lets only the host edit or cancel, and only while it is on', async () => {
 
 describe('notices', () => {
   async function followedEvent(fields?) {
-    const [host, talker, planner] = await Promise.all(
-      ['Maya', 'Tom', 'Isla'].map(name => signUp(name)),
-    );
-    const event = await postEvent(host, {...freshSpot(), ...fields});
+    const [host, talker, planner] = await signUpAll('Maya', 'Tom', 'Isla');
+    const event = await host.postEvent({...freshSpot(), ...fields});
     const path = `/events/${event.id}`;
     for (const body of ['Any tools?', 'Or books?', 'Or plants?']) {
       await talker.post(`${path}/comments`, {body});

@@ -28,7 +28,7 @@ const typedFrameSchema = z.object(
 );
 
 /** Reads one socket's frames in order: `auth` first, then the features'. */
-export function converse(
+export function readFrames(
   socket: WebSocket,
   context: Context,
   connections: Connections,

@@ -1,6 +1,6 @@
 import {EventEmitter} from 'node:events';
 import {expect, it, onTestFinished, vi} from 'vitest';
-import {converse} from '../../server/realtime/conversation';
+import {readFrames} from '../../server/realtime/frames';
 
 it('asks a socket that is slow to sign in to try again, and signs nobody out', () => {
   vi.useFakeTimers();
@@ -8,7 +8,7 @@ it('asks a socket that is slow to sign in to try again, and signs nobody out', (
     vi.useRealTimers();
   });
   const socket = Object.assign(new EventEmitter(), {close: vi.fn()});
-  converse(socket, {}, {}, new Map());
+  readFrames(socket, {}, {}, new Map());
   vi.runAllTimers();
   expect(socket.close.mock.calls).toEqual([[1013]]);
 });

@@ -1,6 +1,5 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import path from 'node:path';
 import {onTestFinished} from 'vitest';
 
 /** Another server process on the same database and photos, ended with the test. */
@@ -9,7 +8,6 @@ export async function startServerProcess({DATABASE_URL, PHOTO_DIR}) {
     process.execPath,
     ['--import', 'tsx', 'dev/server/main.ts', '--empty'],
     {
-      cwd: path.resolve(import.meta.dirname, '../../..'),
       env: {
         ...process.env,
         DATABASE_URL,

@@ -1,20 +1,18 @@
 import sql from 'sql-template-tag';
 import {expect, it, vi} from 'vitest';
+import {ask} from '../../support/conversations';
 import {freshSpot, photoForm, plainImage} from '../../support/fixtures';
 import {serverPerFile} from '../../support/serverPerFile';
 
 const CLOSED_ABNORMALLY = 1006;
-const {server, db, signUp} = await serverPerFile({
+const {server, db, signUp, signUpAll} = await serverPerFile({
   environment: {LOG_LEVEL: 'silent'},
 });
 
 it('delivers messages while APNs is down, and their pushes when it is back', async () => {
-  const [maya, tom] = [await signUp('Maya'), await signUp('Tom')];
+  const [maya, tom] = await signUpAll('Maya', 'Tom');
   const item = await maya.postItem(freshSpot());
-  const thread = await tom.post('/threads', {
-    parent_type: 'item',
-    parent_id: item.id,
-  });
+  const thread = await ask(tom, item);
   const live = await maya.listen();
   const down = vi
     .spyOn(server.pushRecorder, 'send')
@@ -55,7 +53,7 @@ it('refuses only uploads while the photo disk is full, and keeps no part of one'
 
 it('drops a socket that has stopped reading, while another hears everything', async () => {
   const spot = freshSpot();
-  const [maya, tom] = [await signUp('Maya'), await signUp('Tom')];
+  const [maya, tom] = await signUpAll('Maya', 'Tom');
   const item = await maya.postItem(spot);
   const [stalled, reading] = [await tom.listen(spot), await tom.listen(spot)];
   stalled.socket.on('error', () => {}).pause();
