@@ -45,7 +45,6 @@ export const TOURS: Record<string, Stop[]> = {
     },
     async phone => {
       await tap(phone, 'Post an item');
-      await tap(phone, 'Add photos');
       await tap(phone, /library/i);
       await tap(phone, 'Wicker basket');
       await tap(phone, 'Wicker, close up');

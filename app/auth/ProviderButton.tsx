@@ -3,7 +3,7 @@ import Svg, {Path} from 'react-native-svg';
 import type {AuthProvider} from '../../contract/account';
 import {RADIUS, SPACE, useAppearance, useColors} from '../styles';
 import {APPLE_BUTTON_COLORS, GOOGLE_COLORS} from '../styles/artwork';
-import {Icon, Text, Touchable} from '../ui';
+import {Icon, PINNED_GROWTH, Text, Touchable} from '../ui';
 
 const GOOGLE_STROKES = [
   [GOOGLE_COLORS.red, 'M15.4 4.1A8 8 0 0 0 2.9 6.4'],
@@ -51,7 +51,7 @@ export function ProviderButton({provider, busy, ...touch}: Props) {
   return (
     <Touchable {...touch} aria-busy={busy} style={[styles.button, surface]}>
       {busy ? <ActivityIndicator aria-hidden color={colors[ink]} /> : mark}
-      <Text variant="heading" color={ink}>
+      <Text variant="heading" color={ink} maxFontSizeMultiplier={PINNED_GROWTH}>
         {`Continue with ${isApple ? 'Apple' : 'Google'}`}
       </Text>
     </Touchable>

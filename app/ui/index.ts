@@ -39,7 +39,7 @@ export {Skeleton} from './Skeleton';
 export {TabHeader} from './TabHeader';
 export {Text} from './Text';
 export {TextField} from './TextField';
-export {Pinned, useLargeText} from './textSize';
+export {Pinned, PINNED_GROWTH, useLargeText} from './textSize';
 export {Thumbnail} from './Thumbnail';
 export {showToast} from './toasts';
 export {ToggleRow} from './ToggleRow';

@@ -15,8 +15,7 @@ test('a 401 returns to Sign in and keeps the draft, and Sign out leaves nothing'
   const phone = await openPhone({user, at: freshSpot()});
   await tap(phone, 'Post an item');
   await titleBox(phone).fill('Half-written lamp');
-  await phone.getByRole('button', {name: /^Add photos/}).click();
-  await answer(phone, 'Choose from library');
+  await tap(phone, 'Choose from library');
   await phone.pickPhotos(1);
   await expect.poll(async () => (await phone.stored()).photoCount).toBe(1);
 

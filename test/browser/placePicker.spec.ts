@@ -9,7 +9,6 @@ async function beginKerbPost({neighbourhood, openPhone}, at) {
   const phone = await openPhone({user, at});
   const button = name => phone.getByRole('button', {name});
   await button('Post an item').last().click();
-  await button('Add photos').click();
   await button('Choose from library').click();
   await phone.pickPhotos(1);
   await phone.getByRole('textbox', {name: 'Title'}).fill('Wicker basket');

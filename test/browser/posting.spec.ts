@@ -162,8 +162,7 @@ test('with photo access denied, the form links to Settings and posts without pho
     permissions: {photos: 'denied'},
   });
   await startPosting(phone);
-  await phone.getByRole('button', {name: 'Add photos'}).click();
-  await answer(phone, 'Take a photo');
+  await button(phone, 'Take a photo').click();
   await button(phone, 'Open Settings').click();
   await expect.poll(phone.openedUrls).toEqual(['app-settings:']);
 

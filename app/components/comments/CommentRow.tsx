@@ -57,7 +57,8 @@ export function CommentRow({comment, now, trailing}: Props) {
             <Badge label={OWNER_TAGS[comment.parent_type]} tone="action" />
           )}
           <Text variant="detail" color="muted" style={styles.age}>
-            {`· ${formatAgo(comment.created_at, now)}`}
+            {!large && '· '}
+            {formatAgo(comment.created_at, now)}
           </Text>
         </Inline>
         <Text selectable>{comment.body}</Text>

@@ -3,7 +3,7 @@ import type {LocalEvent} from '../../../contract/events';
 import {formatIn} from '../../format/time';
 import {useNow} from '../../services/useNow';
 import {makeStyles, RADIUS, SPACE} from '../../styles';
-import {Text} from '../../ui';
+import {PINNED_GROWTH, Text} from '../../ui';
 import {statusAt} from './eventTimes';
 
 const INKS = {
@@ -25,11 +25,14 @@ export function DateTile({event}: {event: LocalEvent}) {
       <Text
         variant="tag"
         color={ink.weekday}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={PINNED_GROWTH}
         style={styles.weekday}>
         {start('EEE')}
       </Text>
-      <Text variant="title" color={ink.day} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="title"
+        color={ink.day}
+        maxFontSizeMultiplier={PINNED_GROWTH}>
         {start('d')}
       </Text>
     </View>

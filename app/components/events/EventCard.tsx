@@ -10,7 +10,7 @@ import {dotted} from '../../format/words';
 import {useNow} from '../../services/useNow';
 import {useServices} from '../../services/useServices';
 import {SHADOW, SPACE, TARGET} from '../../styles';
-import {Card, Icon, Inline, Text, Touchable} from '../../ui';
+import {Card, Icon, Inline, Text, Touchable, useLargeText} from '../../ui';
 import {CalendarButton} from './CalendarButton';
 import {DateTile} from './DateTile';
 import {EventBadges} from './EventBadges';
@@ -31,6 +31,7 @@ interface Props {
 
 export function EventCard({event, origin, dated, floating, actions}: Props) {
   const navigation = useNavigation();
+  const large = useLargeText();
   const {clock} = useServices();
   const stillOn = isStillOn(event, useNow());
   const offersCalendar = stillOn && !actions;
@@ -60,9 +61,13 @@ export function EventCard({event, origin, dated, floating, actions}: Props) {
                 {when}
               </Text>
             </Inline>
-            <Inline gap={5}>
+            <Inline gap={5} wrap={large}>
               <Icon name="location-outline" size={14} color="muted" />
-              <Text variant="detail" color="muted" numberOfLines={1}>
+              <Text
+                variant="detail"
+                color="muted"
+                numberOfLines={large ? 2 : 1}
+                style={styles.address}>
                 {event.address.replace(TRAILING_SUBURB, '')}
               </Text>
               {origin && (
@@ -87,5 +92,6 @@ const styles = StyleSheet.create({
   words: {flex: 1, gap: 5},
   facts: {gap: 3},
   besideButton: {paddingRight: TARGET + SPACE.xs},
+  address: {maxWidth: '88%'},
   distance: {flexShrink: 0},
 });

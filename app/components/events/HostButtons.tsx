@@ -4,6 +4,7 @@ import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import type {LocalEvent} from '../../../contract/events';
 import {api} from '../../services/api/client';
 import {useOnline} from '../../services/useOnline';
+import {SPACE} from '../../styles';
 import {Button, Columns, confirm, showToast} from '../../ui';
 import {useStoreEvent} from './queries';
 
@@ -62,4 +63,6 @@ export function HostButtons({event, style}: Props) {
   );
 }
 
-const styles = StyleSheet.create({button: {flex: 1}});
+const styles = StyleSheet.create({
+  button: {flex: 1, paddingHorizontal: SPACE.xs},
+});

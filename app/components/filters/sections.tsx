@@ -4,7 +4,7 @@ import {conditionSchema} from '../../../contract/items';
 import {RADIUS_KM} from '../../../contract/limits';
 import {RECENCY_HOURS} from '../../../contract/nearby';
 import {useIsPro} from '../../auth/me';
-import {Inline, ProBadge, Text, Touchable} from '../../ui';
+import {Inline, ProBadge, Text, Touchable, useLargeText} from '../../ui';
 import {CONDITION_LABELS} from '../items/labels';
 import {useOpenPaywall} from '../pro/useOpenPaywall';
 import {Choice, ChoiceGroup} from './ChoiceGroup';
@@ -47,8 +47,11 @@ export function CategorySection({
 }) {
   const locked = !useIsPro();
   const setFilters = useSetFilters();
+  const large = useLargeText();
   const proPart = (
-    <Touchable style={[styles.part, styles.target]} onPress={useOpenPaywall()}>
+    <Touchable
+      style={[styles.part, !large && styles.target]}
+      onPress={useOpenPaywall()}>
       <ProPart label="Several at once" />
     </Touchable>
   );

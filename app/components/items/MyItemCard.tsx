@@ -70,5 +70,5 @@ export function MyItemCard({item}: {item: Item}) {
 
 const styles = StyleSheet.create({
   card: {gap: SPACE.sm, padding: SPACE.sm},
-  button: {flex: 1},
+  button: {flex: 1, paddingHorizontal: SPACE.sm},
 });

@@ -2,9 +2,9 @@ import {useState} from 'react';
 import {useController, useFormContext} from 'react-hook-form';
 import {LIMITS} from '../../../contract/limits';
 import {useServices} from '../../services/useServices';
-import {FieldError, Inline, Notice, showMenu} from '../../ui';
+import {FieldError, Inline, Notice} from '../../ui';
 import {FieldAnchor} from '../posts/FieldAnchor';
-import {AddPhotosTile} from './AddPhotosTile';
+import {AddPhotos} from './AddPhotos';
 import {keyOf, type DraftPhoto} from './draftPhoto';
 import {PhotoTile} from './PhotoTile';
 import {usePhotoUploads} from './usePhotoUploads';
@@ -54,11 +54,7 @@ export function PhotoField({onDenied}: {onDenied?(): void}) {
           />
         ))}
         {room > 0 && (
-          <AddPhotosTile
-            count={uploads.length}
-            busy={picking}
-            onPress={() => showMenu({title: 'Add photos', actions: sources})}
-          />
+          <AddPhotos count={uploads.length} busy={picking} sources={sources} />
         )}
       </Inline>
       {uploads.map(({photo, reason}, index) => (

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {makeStyles, RADIUS, SHADOW, SPACE} from '../../styles';
 import {
   Icon,
+  PINNED_GROWTH,
   ServerImage,
   showMenu,
   Text,
@@ -71,7 +72,7 @@ export function PhotoTile({
           <Text
             variant="tag"
             color="onSolid"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={PINNED_GROWTH}
             style={styles.cover}>
             Cover
           </Text>

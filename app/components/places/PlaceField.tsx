@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SPACE} from '../../styles';
-import {FieldError, Icon, Text, Touchable} from '../../ui';
+import {FieldError, Icon, PINNED_GROWTH, Text, Touchable} from '../../ui';
 import {AreaPreview} from './AreaPreview';
 import {PlacePicker} from './PlacePicker';
 import {emptyRow, filledRow} from './placeRow';
@@ -45,7 +45,10 @@ export function PlaceField({shown, error, ...input}: Props) {
             {row.hint}
           </Text>
         </View>
-        <Text variant="label" color="action">
+        <Text
+          variant="label"
+          color="action"
+          maxFontSizeMultiplier={PINNED_GROWTH}>
           {row.action}
         </Text>
       </Touchable>

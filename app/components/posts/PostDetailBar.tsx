@@ -6,7 +6,14 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sharePath, type SharedPost} from '../../../contract/sharing';
 import {useServices} from '../../services/useServices';
 import {makeStyles, SPACE} from '../../styles';
-import {IconButton, Inline, showMenu, Text, type MenuAction} from '../../ui';
+import {
+  IconButton,
+  Inline,
+  PINNED_GROWTH,
+  showMenu,
+  Text,
+  type MenuAction,
+} from '../../ui';
 import {StatusBarHaze} from './StatusBarHaze';
 
 interface Props {
@@ -45,7 +52,7 @@ export function PostDetailBar({post, title, menu, solid}: Props) {
         aria-hidden
         variant="heading"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={PINNED_GROWTH}
         style={styles.title}>
         {solid && title}
       </Text>

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import type {WantedRequest} from '../../../contract/requests';
 import {useOnline} from '../../services/useOnline';
+import {SPACE} from '../../styles';
 import {Button, IconButton, Inline, showMenu, type MenuAction} from '../../ui';
 import {useEndRequest} from './useEndRequest';
 
@@ -64,4 +65,6 @@ export function SeekerButtons({request, onDeleted}: Props) {
   );
 }
 
-const styles = StyleSheet.create({button: {flexGrow: 1}});
+const styles = StyleSheet.create({
+  button: {flexGrow: 1, paddingHorizontal: SPACE.sm},
+});

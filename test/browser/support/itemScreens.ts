@@ -15,8 +15,7 @@ export async function startPosting(phone) {
 }
 
 export async function addPhotos(phone, photos) {
-  await phone.getByRole('button', {name: 'Add photos'}).click();
-  await answer(phone, 'Choose from library');
+  await phone.getByRole('button', {name: 'Choose from library'}).click();
   await phone.pickPhotos(photos);
 }
 

@@ -45,7 +45,7 @@ export function InboxEntry({row, moments}: {row: InboxRow; moments: Moments}) {
           when={when}
           leading={<PostThumbnail thread={thread} size={48} />}>
           <Inline gap={6} wrap={large} style={styles.person}>
-            <Avatar person={thread.person} size={20} />
+            {!large && <Avatar person={thread.person} size={20} />}
             <Text variant="detail" numberOfLines={1}>
               {nameOf(thread.person)}
             </Text>

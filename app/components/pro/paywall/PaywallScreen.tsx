@@ -14,6 +14,7 @@ import {
   IconButton,
   Inline,
   OfflineNotice,
+  Pinned,
   Screen,
   showToast,
 } from '../../../ui';
@@ -102,14 +103,16 @@ export function PaywallScreen({navigation}: ScreenProps<'Paywall'>) {
           kind="floating"
           onPress={() => navigation.goBack()}
         />
-        <Button
-          label="Restore purchases"
-          kind="floating"
-          small
-          busy={busyWith === 'restore'}
-          disabled={blocked}
-          onPress={restore}
-        />
+        <Pinned>
+          <Button
+            label="Restore purchases"
+            kind="floating"
+            small
+            busy={busyWith === 'restore'}
+            disabled={blocked}
+            onPress={restore}
+          />
+        </Pinned>
       </Inline>
     </Screen>
   );
