@@ -1,26 +1,27 @@
-import {CommentEffects} from '../components/comments/CommentEffects';
-import {EventEffects} from '../components/events/EventEffects';
+import {useLiveComments} from '../components/comments/useLiveComments';
+import {useSendCalendarAdds} from '../components/events/calendarAdds';
+import {useLiveEvents} from '../components/events/useLiveEvents';
 import {useRememberFilters} from '../components/filters/useRememberFilters';
-import {InboxEffects} from '../components/inbox/InboxEffects';
-import {ItemEffects} from '../components/items/ItemEffects';
+import {useLiveInbox} from '../components/inbox/useLiveInbox';
+import {RehomedSheet} from '../components/items/RehomedSheet';
+import {useLiveItems} from '../components/items/useLiveItems';
 import {useAlertsFollowPhone} from '../components/pro/alerts/alertRule';
 import {useLapseWatch} from '../components/pro/useLapseWatch';
 import {usePurchaseSync} from '../components/pro/usePurchaseSync';
-import {WantedEffects} from '../components/wanted/WantedEffects';
+import {useLiveRequests} from '../components/wanted/useLiveRequests';
 
-/** What goes on whichever screen is in front. It draws nothing. */
+/** What goes on whichever screen is in front. */
 export function FeatureEffects() {
+  useLiveItems();
+  useLiveEvents();
+  useLiveRequests();
+  useLiveComments();
+  useLiveInbox();
+
+  useSendCalendarAdds();
   useRememberFilters();
   usePurchaseSync();
   useLapseWatch();
   useAlertsFollowPhone();
-  return (
-    <>
-      <ItemEffects />
-      <EventEffects />
-      <WantedEffects />
-      <CommentEffects />
-      <InboxEffects />
-    </>
-  );
+  return <RehomedSheet />;
 }

@@ -1,6 +1,7 @@
+import {useSyncExternalStore} from 'react';
 import type {Subscribe} from './ports/subscription';
 
-/** A value outside React that `useSyncExternalStore` can watch. */
+/** A value outside React that components can watch. */
 export interface Cell<Value> {
   get(): Value;
   set(value: Value): void;
@@ -21,4 +22,8 @@ export function createCell<Value>(initial: Value): Cell<Value> {
       return () => listeners.delete(listener);
     },
   };
+}
+
+export function useCell<Value>({subscribe, get}: Cell<Value>): Value {
+  return useSyncExternalStore(subscribe, get);
 }

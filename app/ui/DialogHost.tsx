@@ -1,5 +1,6 @@
-import {useState, useSyncExternalStore} from 'react';
+import {useState} from 'react';
 import {View} from 'react-native';
+import {useCell} from '../services/cell';
 import {Button} from './Button';
 import {dialogQueue} from './dialogs';
 import {ListRow} from './ListRow';
@@ -8,7 +9,7 @@ import {Text} from './Text';
 
 /** Draws what `confirm` and `showMenu` ask for. */
 export function DialogHost() {
-  const [dialog] = useSyncExternalStore(dialogQueue.subscribe, dialogQueue.get);
+  const [dialog] = useCell(dialogQueue);
   const [answer, setAnswer] = useState<{run?(): void} | null>(null);
   const cancel = () => setAnswer({run: dialog?.onCancel});
 

@@ -9,10 +9,10 @@ import type {
   CommentPage,
   CommentParent,
 } from '../../../contract/comments';
-import {api} from '../../services/api/client';
 import {hasCode} from '../../services/api/errors';
-import {livePages, patchQuery} from '../../services/api/livePages';
-import {BY_CURSOR} from '../../services/api/paging';
+import {livePages} from '../../services/api/livePages';
+import {pagesFrom} from '../../services/api/paging';
+import {patchQuery} from '../../services/api/patchQuery';
 import {useWatchPost} from '../posts/useWatchPost';
 
 const commentPages = livePages(
@@ -24,10 +24,8 @@ const keyOf = (postId: string) => ['comments', postId];
 
 const commentsQuery = ({type, id}: CommentParent) =>
   infiniteQueryOptions({
-    ...BY_CURSOR,
     queryKey: keyOf(id),
-    queryFn: ({pageParam: cursor}) =>
-      api.get<CommentPage>(`/${type}s/${id}/comments`, {cursor}),
+    ...pagesFrom<CommentPage>(`/${type}s/${id}/comments`),
   });
 
 /** A post's comments, oldest first. They are live while the screen is in front. */

@@ -9,12 +9,10 @@ import {uniqBy} from 'es-toolkit';
 import {useMemo} from 'react';
 import type {Page} from '../../../contract/fields';
 import type {RemovedPost} from '../../../contract/postFeeds';
-import {api} from '../../services/api/client';
-import {patchQuery} from '../../services/api/livePages';
-import {BY_CURSOR} from '../../services/api/paging';
+import {api, type Query} from '../../services/api/client';
+import {pagesFrom} from '../../services/api/paging';
+import {patchQuery, storeAnswer} from '../../services/api/patchQuery';
 import {useWatchPost} from '../posts/useWatchPost';
-
-type Search = Parameters<typeof api.get>[1];
 
 /**
  * The queries of events or of requests. A changed post is written into every list,
@@ -50,19 +48,16 @@ export function createPostCache<
 
   function useList(
     path: string,
-    search: Search,
+    search: Query,
     belongs: (post: Post) => boolean,
   ) {
     const client = useQueryClient();
+    const paging = pagesFrom<Page<Plural, Post>>(path, search);
     const query = useInfiniteQuery({
-      ...BY_CURSOR,
+      ...paging,
       queryKey: [...lists, path, search],
-      async queryFn({pageParam: cursor, signal}): Promise<List['pages'][0]> {
-        const page = await api.get<Page<Plural, Post>>(
-          path,
-          {...search, cursor},
-          signal,
-        );
+      async queryFn(context): Promise<List['pages'][0]> {
+        const page = await paging.queryFn(context);
         return {posts: page[plural], next_cursor: page.next_cursor};
       },
       // So a new filter or position answers at once, and offline too.
@@ -101,8 +96,7 @@ export function createPostCache<
       }
       const queryKey = keyOf(post.id);
       if (isPresent(post)) {
-        client.setQueryData(queryKey, post);
-        patchQuery(client, queryKey, () => post);
+        storeAnswer(client, queryKey, post);
       } else {
         void client.invalidateQueries({queryKey});
       }

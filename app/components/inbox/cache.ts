@@ -2,7 +2,8 @@ import type {QueryClient} from '@tanstack/react-query';
 import type {Timestamp} from '../../../contract/fields';
 import type {Message} from '../../../contract/messages';
 import type {Thread} from '../../../contract/threads';
-import {livePages, patchQuery} from '../../services/api/livePages';
+import {livePages} from '../../services/api/livePages';
+import {patchQuery} from '../../services/api/patchQuery';
 import {
   askersQuery,
   inboxQuery,

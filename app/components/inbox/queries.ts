@@ -5,24 +5,21 @@ import type {Message} from '../../../contract/messages';
 import type {PostRef} from '../../../contract/posts';
 import type {Inbox, Thread} from '../../../contract/threads';
 import {api} from '../../services/api/client';
-import {BY_CURSOR} from '../../services/api/paging';
+import {pagesFrom} from '../../services/api/paging';
 
 /** So that a collector with no signal still has the address. */
 const KEPT_FOR_OFFLINE = {gcTime: millisecondsInDay, meta: {persist: true}};
 
 export const inboxQuery = infiniteQueryOptions({
-  ...BY_CURSOR,
   ...KEPT_FOR_OFFLINE,
   queryKey: ['threads', 'inbox'],
-  queryFn: ({pageParam: cursor}) => api.get<Inbox>('/threads', {cursor}),
+  ...pagesFrom<Inbox>('/threads'),
 });
 
 export const askersQuery = ({type, id}: PostRef) =>
   infiniteQueryOptions({
-    ...BY_CURSOR,
     queryKey: ['threads', 'askers', id],
-    queryFn: ({pageParam: cursor}) =>
-      api.get<Page<'threads', Thread>>(`/${type}s/${id}/threads`, {cursor}),
+    ...pagesFrom<Page<'threads', Thread>>(`/${type}s/${id}/threads`),
   });
 
 export const threadQuery = (id: string) =>
@@ -34,13 +31,9 @@ export const threadQuery = (id: string) =>
 
 export const messagesQuery = (threadId: string) =>
   infiniteQueryOptions({
-    ...BY_CURSOR,
     ...KEPT_FOR_OFFLINE,
     queryKey: ['threads', 'messages', threadId],
-    queryFn: ({pageParam: cursor}) =>
-      api.get<Page<'messages', Message>>(`/threads/${threadId}/messages`, {
-        cursor,
-      }),
+    ...pagesFrom<Page<'messages', Message>>(`/threads/${threadId}/messages`),
   });
 
 export function postOf(thread: Thread): PostRef {

@@ -7,9 +7,8 @@ import {useOnline} from '../../services/useOnline';
 import {SPACE} from '../../styles';
 import {Button, Card, Columns, Touchable} from '../../ui';
 import {ItemSummary} from './ItemSummary';
-import {useMarkTaken} from './useMarkTaken';
+import {useExtend, useMarkTaken} from './mutations';
 import {useOpenItem} from './useOpenItem';
-import {useExtend} from './useOwnerActions';
 
 function ActiveActions({item}: {item: Item}) {
   const {markTaken, isPending} = useMarkTaken();

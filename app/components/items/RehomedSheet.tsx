@@ -1,8 +1,8 @@
-import {useState, useSyncExternalStore} from 'react';
+import {useState} from 'react';
 import {View} from 'react-native';
 import type {Item} from '../../../contract/items';
 import {ESTIMATED_KG} from '../../../contract/reuse';
-import {createCell} from '../../services/cell';
+import {createCell, useCell} from '../../services/cell';
 import {makeStyles, RADIUS, SPACE} from '../../styles';
 import {Button, Picture, Sheet, Text, Thumbnail, CATEGORIES} from '../../ui';
 
@@ -44,7 +44,7 @@ function Thanks({item}: {item: Item}) {
 }
 
 export function RehomedSheet() {
-  const item = useSyncExternalStore(justRehomed.subscribe, justRehomed.get);
+  const item = useCell(justRehomed);
   return item && <Thanks key={item.id} item={item} />;
 }
 

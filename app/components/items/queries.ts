@@ -6,8 +6,11 @@ import {
 import {pick} from 'es-toolkit';
 import type {Page} from '../../../contract/fields';
 import type {Item, ItemDetail} from '../../../contract/items';
+import type {RemovedPost} from '../../../contract/postFeeds';
 import {api} from '../../services/api/client';
-import {BY_CURSOR} from '../../services/api/paging';
+import {livePages} from '../../services/api/livePages';
+import {pagesFrom} from '../../services/api/paging';
+import {patchQuery, storeAnswer} from '../../services/api/patchQuery';
 
 export const itemKeys = {
   all: ['items'],
@@ -22,10 +25,8 @@ export const itemQuery = (id: string) =>
   });
 
 export const myItemsQuery = infiniteQueryOptions({
-  ...BY_CURSOR,
   queryKey: itemKeys.mine,
-  queryFn: ({pageParam, signal}) =>
-    api.get<Page<'items', Item>>('/me/items', {cursor: pageParam}, signal),
+  ...pagesFrom<Page<'items', Item>>('/me/items'),
   meta: {persist: true},
 });
 
@@ -48,37 +49,27 @@ export function asDetail(item: Item, known?: ItemDetail): ItemDetail {
   };
 }
 
-/** All that a socket says of a removed item is its id and status. */
-type ItemChange = Item | Pick<Item, 'id' | 'status'>;
+type ItemChange = Item | RemovedPost;
+
+const itemPages = livePages('items', (item: Item) => item.created_at);
 
 function patchMyItems(queryClient: QueryClient, change: ItemChange) {
-  queryClient.setQueryData(
-    myItemsQuery.queryKey,
-    list =>
-      list && {
-        ...list,
-        pages: list.pages.map(page => ({
-          ...page,
-          items: page.items.map(item =>
-            item.id === change.id ? {...item, ...change} : item,
-          ),
-        })),
-      },
+  patchQuery(queryClient, myItemsQuery.queryKey, list =>
+    itemPages.map(list, item =>
+      item.id === change.id ? {...item, ...change} : item,
+    ),
   );
 }
 
 export function applyLiveChange(queryClient: QueryClient, change: ItemChange) {
-  queryClient.setQueryData(
-    itemQuery(change.id).queryKey,
-    known => known && asDetail({...known, ...change}, known),
+  patchQuery(queryClient, itemQuery(change.id).queryKey, known =>
+    asDetail({...known, ...change}, known),
   );
   patchMyItems(queryClient, change);
 }
 
 /** Takes in the server's answer to something that this user did. */
 export function storeItem(queryClient: QueryClient, item: ItemDetail) {
-  // A read that set out earlier would bring the old state back.
-  void queryClient.cancelQueries(itemQuery(item.id));
-  queryClient.setQueryData(itemQuery(item.id).queryKey, item);
+  storeAnswer(queryClient, itemQuery(item.id).queryKey, item);
   patchMyItems(queryClient, item);
 }

@@ -8,7 +8,7 @@ import type {
   ItemSort,
 } from '../../../contract/nearby';
 import {api} from '../../services/api/client';
-import {BY_CURSOR} from '../../services/api/paging';
+import {pagesFrom} from '../../services/api/paging';
 
 const RECENCY_REFRESH_MS = 60_000;
 
@@ -45,16 +45,10 @@ export const itemListQuery = (search: ItemSearch, {sort, from}: ListOrder) => {
       ? {sort, from_lat: from.lat, from_lng: from.lng}
       : {sort};
   return infiniteQueryOptions({
-    ...BY_CURSOR,
     ...freshness(search),
     // It compares by position, so one new row would make a copy of every row below.
     structuralSharing: false,
     queryKey: ['nearby', 'list', search, order],
-    queryFn: ({pageParam: cursor, signal}) =>
-      api.get<ItemPage>(
-        '/items',
-        {...toQuery(search), ...order, cursor},
-        signal,
-      ),
+    ...pagesFrom<ItemPage>('/items', {...toQuery(search), ...order}),
   });
 };

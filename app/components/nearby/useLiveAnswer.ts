@@ -7,6 +7,7 @@ import {noop} from 'es-toolkit';
 import {useRef} from 'react';
 import {useThrottledCallback} from 'use-debounce';
 import type {ItemFrame} from '../../../contract/nearby';
+import {fetchUnderWay, patchQuery} from '../../services/api/patchQuery';
 import {useLiveFrame} from '../../services/live/hooks';
 
 const BATCH_MS = 50;
@@ -25,22 +26,12 @@ export function useLiveAnswer<Answer>(
   const queryClient = useQueryClient();
   const waiting = useRef<ItemFrame[]>([]);
 
-  function answerOnItsWay() {
-    const query = queryClient.getQueryCache().find({queryKey});
-    return query?.state.fetchStatus === 'fetching' ? query.promise : undefined;
-  }
-
   const flush = useThrottledCallback(
     () => {
       const frames = waiting.current.splice(0);
-      const apply = () =>
-        queryClient.setQueryData<Answer>(
-          queryKey,
-          answer => answer && patch(answer, frames),
-        );
-      apply();
-      // That answer may have been made before these changes.
-      answerOnItsWay()?.then(apply, noop);
+      patchQuery<Answer>(queryClient, queryKey, answer =>
+        patch(answer, frames),
+      );
     },
     BATCH_MS,
     {leading: false},
@@ -62,7 +53,7 @@ export function useLiveAnswer<Answer>(
 
   // No frame will tell of a change between an answer and the start of the subscription.
   useLiveFrame('subscribed', async ({revision}) => {
-    await answerOnItsWay()?.catch(noop);
+    await fetchUnderWay(queryClient, queryKey)?.catch(noop);
     const answer = queryClient.getQueryData<Answer>(queryKey);
     if (answer && revisionOf(answer) < revision) {
       await refetch();

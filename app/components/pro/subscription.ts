@@ -24,7 +24,7 @@ export function useSubscription() {
 }
 
 /** Gives the server a transaction. Until it is recorded there, the store keeps it unfinished. */
-export function useHandOver() {
+export function useRecordTransaction() {
   const {billing} = useServices();
   const queryClient = useQueryClient();
   return useCallback(

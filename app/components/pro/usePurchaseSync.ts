@@ -4,7 +4,7 @@ import {useEffect} from 'react';
 import {useIsPro} from '../../auth/me';
 import {hasCode} from '../../services/api/errors';
 import {useServices} from '../../services/useServices';
-import {useHandOver} from './subscription';
+import {useRecordTransaction} from './subscription';
 
 export const PURCHASE_SYNC_KEY = 'purchaseSync';
 const TRY_AGAIN_MS = 60_000;
@@ -21,7 +21,7 @@ function skipIfRefused(error: unknown) {
  */
 export function usePurchaseSync(): void {
   const {billing} = useServices();
-  const handOver = useHandOver();
+  const record = useRecordTransaction();
   const isPro = useIsPro();
 
   const {refetch} = useQuery({
@@ -33,7 +33,7 @@ export function usePurchaseSync(): void {
         isPro ? null : await billing.entitlement(),
       ];
       for (const transaction of uniqBy(compact(known), ({id}) => id)) {
-        await handOver(transaction).catch(skipIfRefused);
+        await record(transaction).catch(skipIfRefused);
       }
       return null;
     },

@@ -10,7 +10,7 @@ import {nameOf} from '../../../contract/posts';
 import type {Block} from '../../../contract/safety';
 import {formatAgo} from '../../format/time';
 import {api} from '../../services/api/client';
-import {BY_CURSOR} from '../../services/api/paging';
+import {pagesFrom} from '../../services/api/paging';
 import {useNow} from '../../services/useNow';
 import {SPACE} from '../../styles';
 import {
@@ -28,9 +28,7 @@ import {
 
 const blocksQuery = infiniteQueryOptions({
   queryKey: ['blocks'],
-  queryFn: ({pageParam: cursor}) =>
-    api.get<Page<'blocks', Block>>('/blocks', {cursor}),
-  ...BY_CURSOR,
+  ...pagesFrom<Page<'blocks', Block>>('/blocks'),
   select: ({pages}) => pages.flatMap(page => page.blocks),
 });
 

@@ -5,8 +5,7 @@ import type {Page} from '../../../contract/fields';
 import type {Circle} from '../../../contract/geo';
 import type {Item} from '../../../contract/items';
 import type {RequestStatus, WantedRequest} from '../../../contract/requests';
-import {api} from '../../services/api/client';
-import {BY_CURSOR} from '../../services/api/paging';
+import {pagesFrom} from '../../services/api/paging';
 import {createPostCache} from '../feeds/postCache';
 import {isWithin} from '../feeds/useCircle';
 
@@ -52,14 +51,8 @@ function matchKey({
 
 export function useMatches(request: WantedRequest) {
   const query = useInfiniteQuery({
-    ...BY_CURSOR,
     queryKey: ['matches', ...matchKey(request)],
-    queryFn: ({pageParam: cursor, signal}) =>
-      api.get<Page<'items', Item>>(
-        `/requests/${request.id}/matches`,
-        {cursor},
-        signal,
-      ),
+    ...pagesFrom<Page<'items', Item>>(`/requests/${request.id}/matches`),
     meta: {persist: true},
   });
   return {query, items: query.data?.pages.flatMap(page => page.items) ?? []};
@@ -67,14 +60,8 @@ export function useMatches(request: WantedRequest) {
 
 export function useSeekers(item: Item) {
   const query = useInfiniteQuery({
-    ...BY_CURSOR,
     queryKey: ['seekers', ...matchKey(item)],
-    queryFn: ({pageParam: cursor, signal}) =>
-      api.get<Page<'requests', WantedRequest>>(
-        `/items/${item.id}/seekers`,
-        {cursor},
-        signal,
-      ),
+    ...pagesFrom<Page<'requests', WantedRequest>>(`/items/${item.id}/seekers`),
     enabled: item.mine && item.status === 'active',
   });
   const requests = query.data?.pages.flatMap(page => page.requests) ?? [];

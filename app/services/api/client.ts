@@ -43,7 +43,7 @@ export async function callApi<Answer>(
   return (await http.request<Answer>(config)).data;
 }
 
-type Query = Record<
+export type Query = Record<
   string,
   string | number | readonly string[] | null | undefined
 >;

@@ -1,28 +1,5 @@
-import type {
-  DataTag,
-  InfiniteData,
-  QueryClient,
-  QueryKey,
-} from '@tanstack/react-query';
+import type {InfiniteData} from '@tanstack/react-query';
 import type {Page, Timestamp} from '../../../contract/fields';
-
-/**
- * Changes a cached answer. A fetch that is under way may have missed the change,
- * so it is made again on that one's answer: `change` must be safe to repeat.
- */
-export function patchQuery<Data>(
-  queryClient: QueryClient,
-  queryKey: DataTag<QueryKey, Data, Error> | QueryKey,
-  change: (data: Data) => Data,
-): void {
-  const apply = () =>
-    queryClient.setQueryData<Data>([...queryKey], data => data && change(data));
-  apply();
-  const query = queryClient.getQueryCache().find({queryKey});
-  if (query?.state.fetchStatus === 'fetching') {
-    void Promise.allSettled([query.promise]).then(apply);
-  }
-}
 
 /** Edits the loaded pages of a list that runs from newest to oldest. */
 export function livePages<Plural extends string, Entry extends {id: string}>(

@@ -1,5 +1,12 @@
-/** Spread into `infiniteQueryOptions` for any list of the API. The first cursor is empty. */
-export const BY_CURSOR = {
-  initialPageParam: '',
-  getNextPageParam: (page: {next_cursor: string | null}) => page.next_cursor,
-};
+import type {QueryFunctionContext, QueryKey} from '@tanstack/react-query';
+import {api, type Query} from './client';
+
+/** Spread into an infinite query, to fetch any list of the API. The first cursor is empty. */
+export function pagesFrom<Answer>(path: string, query?: Query) {
+  return {
+    initialPageParam: '',
+    getNextPageParam: (page: {next_cursor: string | null}) => page.next_cursor,
+    queryFn: ({pageParam, signal}: QueryFunctionContext<QueryKey, string>) =>
+      api.get<Answer>(path, {...query, cursor: pageParam}, signal),
+  };
+}

@@ -1,5 +1,6 @@
-import {useCallback, useMemo, useSyncExternalStore} from 'react';
+import {useCallback, useMemo} from 'react';
 import type {z} from 'zod';
+import {useCell} from '../cell';
 import {createProvidedValue} from '../providedValue';
 import type {UserStore} from './UserStore';
 
@@ -12,8 +13,7 @@ export const [UserStoreProvider, useUserStore] =
  */
 export function useStored<Value>(key: string, schema: z.ZodType<Value>) {
   const store = useUserStore();
-  const {subscribe, get} = store.cell(key);
-  const stored = useSyncExternalStore(subscribe, get);
+  const stored = useCell(store.cell(key));
   const value = useMemo(() => schema.safeParse(stored).data, [schema, stored]);
   const setValue = useCallback(
     (next: Value | undefined) => store.write(key, next),

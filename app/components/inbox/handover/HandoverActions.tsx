@@ -3,11 +3,11 @@ import {StyleSheet} from 'react-native';
 import {nameOf} from '../../../../contract/posts';
 import type {Thread, ThreadPost} from '../../../../contract/threads';
 import {Chip, Inline, showMenu, type MenuAction} from '../../../ui';
-import {useMarkTaken} from '../../items/useMarkTaken';
+import {useMarkTaken} from '../../items/mutations';
 import {useMoments} from '../useMoments';
+import {useRelease} from './mutations';
 import {PickupCalendarChip} from './PickupCalendarChip';
 import {ReserveSheet} from './ReserveSheet';
-import {useRelease} from './mutations';
 
 interface Props {
   thread: Thread;

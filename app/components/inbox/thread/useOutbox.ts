@@ -1,12 +1,12 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {without} from 'es-toolkit';
-import {useCallback, useEffect, useMemo, useSyncExternalStore} from 'react';
+import {useCallback, useEffect, useMemo} from 'react';
 import {z} from 'zod';
 import type {Message} from '../../../../contract/messages';
 import {useAskForPush} from '../../../notifications/registration';
 import {api, newIdempotencyKey} from '../../../services/api/client';
 import {retryIfPassing} from '../../../services/api/errors';
-import {createCell} from '../../../services/cell';
+import {createCell, useCell} from '../../../services/cell';
 import {useStored, useUserStore} from '../../../services/storage/hooks';
 import {storeSentMessage} from '../cache';
 
@@ -34,10 +34,7 @@ export function useOutbox(threadId: string, delivered: Message[]): Outbox {
   const askForPush = useAskForPush();
   const name = `outbox/${threadId}`;
   const [written] = useStored(name, outboxSchema);
-  const inFlight = useSyncExternalStore(
-    keysInFlight.subscribe,
-    keysInFlight.get,
-  );
+  const inFlight = useCell(keysInFlight);
 
   const discard = useCallback(
     (key: string) => {

@@ -4,7 +4,7 @@ import {useOnline} from '../../../services/useOnline';
 import {SPACE} from '../../../styles';
 import {Button, Card, Columns, showToast} from '../../../ui';
 import {Freshness} from '../Freshness';
-import {useItemAction} from '../useItemAction';
+import {useItemAction} from '../mutations';
 
 export function FreshnessCard({item, now}: {item: ItemDetail; now: Date}) {
   const stillThere = useItemAction('still-there', () =>

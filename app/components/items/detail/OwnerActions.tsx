@@ -4,8 +4,7 @@ import {endsSoon} from '../../../../contract/itemLife';
 import type {Item} from '../../../../contract/items';
 import {useOnline} from '../../../services/useOnline';
 import {Button, Inline, Notice, OfflineNotice} from '../../../ui';
-import {useMarkTaken} from '../useMarkTaken';
-import {useExtend} from '../useOwnerActions';
+import {useExtend, useMarkTaken} from '../mutations';
 
 export function OwnerActions({item, now}: {item: Item; now: Date}) {
   const navigation = useNavigation();

@@ -3,7 +3,7 @@ import type {Item} from '../../../../contract/items';
 import {useOnline} from '../../../services/useOnline';
 import {ListRow, RowGroup} from '../../../ui';
 import {lifeOf} from '../labels';
-import {useDeleteItem, useExtend} from '../useOwnerActions';
+import {useDeleteItem, useExtend} from '../mutations';
 
 export function OwnerRows({item}: {item: Item}) {
   const navigation = useNavigation();

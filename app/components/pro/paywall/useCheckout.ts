@@ -2,7 +2,7 @@ import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useMe} from '../../../auth/me';
 import {ApiError} from '../../../services/api/errors';
 import {useServices} from '../../../services/useServices';
-import {givesPro, useHandOver} from '../subscription';
+import {givesPro, useRecordTransaction} from '../subscription';
 import {PURCHASE_SYNC_KEY} from '../usePurchaseSync';
 
 export type Outcome =
@@ -33,7 +33,7 @@ export function useCheckout() {
   const {billing} = useServices();
   const queryClient = useQueryClient();
   const me = useMe();
-  const handOver = useHandOver();
+  const record = useRecordTransaction();
 
   async function place(order: Order): Promise<Outcome> {
     const result =
@@ -43,7 +43,7 @@ export function useCheckout() {
     if (!('transaction' in result)) {
       return result.status;
     }
-    if (result.transaction && givesPro(await handOver(result.transaction))) {
+    if (result.transaction && givesPro(await record(result.transaction))) {
       return 'active';
     }
     // The store can answer a purchase with an expired transaction that was never finished.

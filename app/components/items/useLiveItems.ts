@@ -1,10 +1,8 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useLiveFrame} from '../../services/live/hooks';
 import {applyLiveChange} from './queries';
-import {RehomedSheet} from './RehomedSheet';
 
-export function ItemEffects() {
+export function useLiveItems(): void {
   const queryClient = useQueryClient();
   useLiveFrame('item.updated', ({item}) => applyLiveChange(queryClient, item));
-  return <RehomedSheet />;
 }

@@ -2,7 +2,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useLiveFrame} from '../../services/live/hooks';
 import {refreshComments, storeNewComment} from './queries';
 
-export function CommentEffects() {
+export function useLiveComments(): void {
   const queryClient = useQueryClient();
   useLiveFrame('comment.created', ({comment}) =>
     storeNewComment(queryClient, comment),
@@ -14,5 +14,4 @@ export function CommentEffects() {
   useLiveFrame('comment.removed', ({parent_id}) =>
     refreshComments(queryClient, parent_id),
   );
-  return null;
 }

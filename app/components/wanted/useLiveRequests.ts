@@ -1,14 +1,16 @@
+import type {RemovedPost} from '../../../contract/postFeeds';
+import type {WantedRequest} from '../../../contract/requests';
 import {useLiveFrame} from '../../services/live/hooks';
 import {useCircle, useFeed} from '../feeds/useCircle';
 import {useOrigin} from '../places/useOrigin';
 import {useRematch, useStoreRequest} from './queries';
 
-export function WantedEffects() {
+export function useLiveRequests(): void {
   const store = useStoreRequest();
   const refreshMatches = useRematch('matches');
   const refreshSeekers = useRematch('seekers');
 
-  function onRequest({request}: {request: Parameters<typeof store>[0]}) {
+  function onRequest({request}: {request: WantedRequest | RemovedPost}) {
     store(request);
     refreshSeekers();
   }
@@ -18,5 +20,4 @@ export function WantedEffects() {
   useLiveFrame('request.updated', onRequest);
   useLiveFrame('item.created', refreshMatches);
   useLiveFrame('item.updated', refreshMatches);
-  return null;
 }

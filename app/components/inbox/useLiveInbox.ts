@@ -10,7 +10,7 @@ import {
   storeUnreadCount,
 } from './cache';
 
-export function InboxEffects() {
+export function useLiveInbox(): void {
   const queryClient = useQueryClient();
   const onMessage = ({message}: {message: Message}) =>
     storeMessage(queryClient, message);
@@ -35,5 +35,4 @@ export function InboxEffects() {
       void queryClient.invalidateQueries({queryKey});
     }
   });
-  return null;
 }
