@@ -3,12 +3,15 @@ import {makeStyles, RADIUS, SHADOW} from '../styles';
 import {Touchable} from './Touchable';
 
 interface Props extends ViewProps {
+  /** For a card over a map. */
+  floating?: boolean;
   /** Makes the whole card one button, so it must hold no other. */
   onPress?(): void;
 }
 
-export function Card({onPress, style, ...props}: Props) {
-  const cardStyle = [useStyles().card, style];
+export function Card({floating, onPress, style, ...props}: Props) {
+  const styles = useStyles();
+  const cardStyle = [styles.card, floating && styles.floating, style];
   return onPress ? (
     <Touchable {...props} style={cardStyle} onPress={onPress} />
   ) : (
@@ -23,4 +26,5 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.surface,
     boxShadow: SHADOW.card,
   },
+  floating: {boxShadow: SHADOW.floating},
 }));

@@ -58,7 +58,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACE.xs,
     minHeight: 36,
-    paddingHorizontal: SPACE.md + 1,
     borderRadius: RADIUS.pill,
   },
 });

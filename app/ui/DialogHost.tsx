@@ -11,7 +11,7 @@ import {Text} from './Text';
 export function DialogHost() {
   const [dialog] = useCell(dialogQueue);
   const [answer, setAnswer] = useState<{run?(): void} | null>(null);
-  const cancel = () => setAnswer({run: dialog?.onCancel});
+  const cancel = () => setAnswer({});
 
   function finish() {
     dialogQueue.set(dialogQueue.get().slice(1));

@@ -2,32 +2,24 @@ import {Image} from 'expo-image';
 import {StyleSheet, View} from 'react-native';
 import bike from '../assets/bike.webp';
 import books from '../assets/books.webp';
-import box from '../assets/box.webp';
 import chair from '../assets/chair.webp';
 import globe from '../assets/globe.webp';
 import guitar from '../assets/guitar.webp';
 import lemon from '../assets/lemon.webp';
 import plant from '../assets/plant.webp';
-import radio from '../assets/radio.webp';
-import shirt from '../assets/shirt.webp';
 import sofa from '../assets/sofa.webp';
-import teapot from '../assets/teapot.webp';
 import teddy from '../assets/teddy.webp';
 import {PASTELS} from '../styles/artwork';
 
 const PICTURES = {
   bike: [bike, PASTELS.aqua],
   books: [books, PASTELS.lilac],
-  box: [box, PASTELS.sky],
   chair: [chair, PASTELS.peach],
   globe: [globe, PASTELS.sage],
   guitar: [guitar, PASTELS.butter],
   lemon: [lemon, PASTELS.mint],
   plant: [plant, PASTELS.mint],
-  radio: [radio, PASTELS.butter],
-  shirt: [shirt, PASTELS.aqua],
   sofa: [sofa, PASTELS.peach],
-  teapot: [teapot, PASTELS.rose],
   teddy: [teddy, PASTELS.sky],
 } as const;
 

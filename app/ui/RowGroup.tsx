@@ -1,7 +1,12 @@
 import {Children, Fragment, isValidElement, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {View, type ViewProps} from 'react-native';
 import {makeStyles} from '../styles';
 import {Card} from './Card';
+
+/** The line between two rows, which starts where their words do. */
+export function RowRule({style}: Pick<ViewProps, 'style'>) {
+  return <View style={[useStyles().rule, style]} />;
+}
 
 /** A card of rows with a rule between each. */
 export function RowGroup({children}: {children: ReactNode}) {
@@ -12,7 +17,7 @@ export function RowGroup({children}: {children: ReactNode}) {
         .filter(isValidElement)
         .map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <View style={styles.rule} />}
+            {index > 0 && <RowRule />}
             {row}
           </Fragment>
         ))}

@@ -1,48 +1,30 @@
 import {useState} from 'react';
-import {View} from 'react-native';
-import {makeStyles, RADIUS, SPACE} from '../styles';
+import {StyleSheet, View} from 'react-native';
+import {SPACE} from '../styles';
+import {FieldBox} from './FieldBox';
 import {FieldError} from './FieldError';
 import {LabelledInput, type LabelledInputProps} from './LabelledInput';
 
 interface Props extends Omit<LabelledInputProps, 'onFocus' | 'onBlur'> {
   error?: string;
-  onBlur?(): void;
 }
 
-export function TextField({error, onBlur, ...input}: Props) {
-  const styles = useStyles();
+export function TextField({error, ...input}: Props) {
   const [focused, setFocused] = useState(false);
   return (
     <View style={styles.field}>
-      <View
-        style={[
-          styles.box,
-          focused && styles.focused,
-          !!error && styles.wrong,
-        ]}>
+      <FieldBox focused={focused} wrong={Boolean(error)}>
         <LabelledInput
           {...input}
           onFocus={() => setFocused(true)}
-          onBlur={() => {
-            setFocused(false);
-            onBlur?.();
-          }}
+          onBlur={() => setFocused(false)}
         />
-      </View>
+      </FieldBox>
       <FieldError message={error} />
     </View>
   );
 }
 
-const useStyles = makeStyles(colors => ({
+const styles = StyleSheet.create({
   field: {gap: SPACE.xs},
-  box: {
-    paddingHorizontal: 14,
-    borderRadius: RADIUS.field,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  focused: {borderColor: colors.action},
-  wrong: {borderColor: colors.danger},
-}));
+});

@@ -5,12 +5,18 @@ export {Card} from './Card';
 export {CATEGORIES} from './categories';
 export {ChatList} from './ChatList';
 export {Chip} from './Chip';
-export {ChoiceChips} from './ChoiceChips';
 export {Columns} from './Columns';
 export {Composer} from './Composer';
 export {CountBadge} from './CountBadge';
-export {confirm, offerSettings, showMenu, type MenuAction} from './dialogs';
+export {
+  confirm,
+  offerSettings,
+  showMenu,
+  type MenuAction,
+  type Question,
+} from './dialogs';
 export {EmptyState} from './EmptyState';
+export {FieldBox} from './FieldBox';
 export {FieldError} from './FieldError';
 export {Header} from './Header';
 export {HeaderBar} from './HeaderBar';
@@ -28,7 +34,7 @@ export {PagedList} from './PagedList';
 export {Picture, type PictureName} from './Picture';
 export {Pin, pinFrame} from './Pin';
 export {QueryFallback} from './QueryFallback';
-export {RowGroup} from './RowGroup';
+export {RowGroup, RowRule} from './RowGroup';
 export {Screen} from './Screen';
 export {ScrollBody} from './ScrollBody';
 export {SearchField} from './SearchField';

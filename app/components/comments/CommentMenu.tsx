@@ -34,16 +34,14 @@ export function CommentMenu({comment, onOwnPost, onPosterBlocked}: Props) {
     label: `${verb} comment`,
     icon: 'trash-outline',
     destructive: true,
-    async onPress() {
-      const sure = await confirm({
+    onPress() {
+      confirm({
         title: `${verb} this comment?`,
         message: 'It will disappear for everyone.',
         confirmLabel: verb,
         destructive: true,
+        onConfirm: () => remove(id),
       });
-      if (sure) {
-        remove(id);
-      }
     },
   };
   const title = mine ? 'Your comment' : `Comment by ${nameOf(author)}`;

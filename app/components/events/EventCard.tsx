@@ -9,7 +9,7 @@ import {formatIn} from '../../format/time';
 import {dotted} from '../../format/words';
 import {useNow} from '../../services/useNow';
 import {useServices} from '../../services/useServices';
-import {SHADOW, SPACE, TARGET} from '../../styles';
+import {SPACE, TARGET} from '../../styles';
 import {Card, Icon, Inline, Text, Touchable, useLargeText} from '../../ui';
 import {CalendarButton} from './CalendarButton';
 import {DateTile} from './DateTile';
@@ -41,7 +41,7 @@ export function EventCard({event, origin, dated, floating, actions}: Props) {
     zoneNote(event, clock.timeZone()),
   );
   return (
-    <Card style={[styles.card, floating && styles.floating]}>
+    <Card floating={floating} style={styles.card}>
       <Touchable
         style={styles.summary}
         onPress={() => navigation.navigate('EventDetail', {id: event.id})}>
@@ -87,7 +87,6 @@ export function EventCard({event, origin, dated, floating, actions}: Props) {
 
 const styles = StyleSheet.create({
   card: {padding: 0},
-  floating: {boxShadow: SHADOW.floating},
   summary: {flexDirection: 'row', gap: SPACE.md, padding: SPACE.md},
   words: {flex: 1, gap: 5},
   facts: {gap: 3},

@@ -25,18 +25,16 @@ export function HostButtons({event, style}: Props) {
     },
   });
 
-  async function askToCancel() {
-    const sure = await confirm({
+  function askToCancel() {
+    confirm({
       title: 'Cancel this event?',
       message:
         'We’ll tell everyone who commented or added it to their calendar. This can’t be undone.',
       confirmLabel: 'Yes, cancel it',
       cancelLabel: 'Keep it',
       destructive: true,
+      onConfirm: () => cancel.mutate(event.id),
     });
-    if (sure) {
-      cancel.mutate(event.id);
-    }
   }
 
   return (

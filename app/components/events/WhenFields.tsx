@@ -3,12 +3,12 @@ import {addDays} from 'date-fns/addDays';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {min} from 'date-fns/min';
 import {useController, useFormContext, useWatch} from 'react-hook-form';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {MOST_DAYS_AHEAD} from '../../../contract/eventRules';
 import {useNow} from '../../services/useNow';
 import {useServices} from '../../services/useServices';
-import {makeStyles, SPACE} from '../../styles';
-import {FieldError, Icon, Inline, Text} from '../../ui';
+import {SPACE} from '../../styles';
+import {FieldError, Icon, Inline, RowRule, Text} from '../../ui';
 import {FieldAnchor} from '../posts/FieldAnchor';
 import {toTimestamp, type EventFormValues} from './eventForm';
 import {zoneName} from './eventTimes';
@@ -27,7 +27,6 @@ interface RowProps {
 }
 
 function WhenRow({name, latest, note, ...picker}: RowProps) {
-  const styles = useStyles();
   const {DateTimePicker} = useServices();
   const now = useNow();
   const {field, fieldState} = useController<EventFormValues, typeof name>({
@@ -63,7 +62,7 @@ function WhenRow({name, latest, note, ...picker}: RowProps) {
           {note}
         </Text>
       ) : null}
-      <View style={styles.rule} />
+      <RowRule style={styles.rule} />
     </FieldAnchor>
   );
 }
@@ -109,13 +108,8 @@ export function WhenFields() {
   );
 }
 
-const useStyles = makeStyles(colors => ({
+const styles = StyleSheet.create({
   label: {flexGrow: 1, marginLeft: 6},
   note: {alignSelf: 'flex-end'},
-  rule: {
-    height: 1,
-    marginLeft: 34,
-    marginBottom: -SPACE.xs,
-    backgroundColor: colors.divider,
-  },
-}));
+  rule: {marginBottom: -SPACE.xs},
+});

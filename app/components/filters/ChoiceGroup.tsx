@@ -1,7 +1,7 @@
 import type {ComponentProps, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useOpenPaywall} from '../../navigation/shortcuts';
 import {Chip, Inline, Text} from '../../ui';
-import {useOpenPaywall} from '../pro/useOpenPaywall';
 
 interface Props {
   title: string;

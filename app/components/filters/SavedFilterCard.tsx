@@ -1,18 +1,17 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import type {SavedFilter} from '../../../contract/pro';
 import {useIsPro} from '../../auth/me';
+import {useGoToMap, useOpenPaywall} from '../../navigation/shortcuts';
 import {SPACE} from '../../styles';
 import {Badge, Card, confirm, IconButton, ListRow, showMenu} from '../../ui';
-import {useOpenPaywall} from '../pro/useOpenPaywall';
 import {NameSheet} from './NameSheet';
 import {sameFilters, useDeleteFilter, useRenameFilter} from './savedFilters';
 import {useFilters, useSetFilters} from './useFilters';
 import {describeFilters} from './words';
 
 export function SavedFilterCard({filter}: {filter: SavedFilter}) {
-  const {navigate} = useNavigation();
+  const goToMap = useGoToMap();
   const isPro = useIsPro();
   const openPaywall = useOpenPaywall();
   const inUse = sameFilters(filter, useFilters()) && isPro;
@@ -23,19 +22,17 @@ export function SavedFilterCard({filter}: {filter: SavedFilter}) {
 
   function apply() {
     setFilters(filter);
-    navigate('Tabs', {screen: 'Map'}, {pop: true});
+    goToMap();
   }
 
-  async function askToDelete() {
-    const sure = await confirm({
+  function askToDelete() {
+    confirm({
       title: 'Delete this filter?',
       message: `“${filter.name}” will leave your saved filters.`,
       confirmLabel: 'Delete filter',
       destructive: true,
+      onConfirm: () => remove.mutate(),
     });
-    if (sure) {
-      remove.mutate();
-    }
   }
 
   const offerActions = () =>

@@ -1,9 +1,9 @@
 import {useQuery} from '@tanstack/react-query';
 import {ScrollView} from 'react-native';
 import {useIsPro} from '../../auth/me';
+import {useOpenPaywall} from '../../navigation/shortcuts';
 import {makeStyles, RADIUS, SPACE} from '../../styles';
 import {ListRow, Notice, ProBadge} from '../../ui';
-import {useOpenPaywall} from '../pro/useOpenPaywall';
 import {Choice} from './ChoiceGroup';
 import {sameFilters, savedFiltersQuery} from './savedFilters';
 import {useFilters, useSetFilters} from './useFilters';

@@ -1,8 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {LIMITS} from '../../../contract/limits';
 import type {SavedFilter} from '../../../contract/pro';
 import {useIsPro} from '../../auth/me';
+import {useGoToMap, useOpenPaywall} from '../../navigation/shortcuts';
 import {
   EmptyState,
   Header,
@@ -13,18 +13,13 @@ import {
   ScrollBody,
   Text,
 } from '../../ui';
-import {useOpenPaywall} from '../pro/useOpenPaywall';
 import {SavedFilterCard} from './SavedFilterCard';
 import {savedFiltersQuery} from './savedFilters';
 
 function SavedFilters({saved}: {saved: SavedFilter[]}) {
-  const {navigate} = useNavigation();
   const isPro = useIsPro();
   const seePlans = {label: 'See plans', onPress: useOpenPaywall()};
-  const goToMap = {
-    label: 'Go to the map',
-    onPress: () => navigate('Tabs', {screen: 'Map'}, {pop: true}),
-  };
+  const goToMap = {label: 'Go to the map', onPress: useGoToMap()};
 
   if (saved.length === 0) {
     return (

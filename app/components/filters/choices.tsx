@@ -1,7 +1,7 @@
 import {xor} from 'es-toolkit';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {RADIUS_KM} from '../../../contract/limits';
 import {categorySchema, type Category} from '../../../contract/posts';
+import {proChoiceIn} from '../../../contract/tiers';
 import {useIsPro} from '../../auth/me';
 import {CATEGORIES} from '../../ui';
 import {Choice} from './ChoiceGroup';
@@ -21,7 +21,7 @@ export function RadiusChoices({value, onChange}: Props<number>) {
       key={km}
       label={radiusLabel(km)}
       selected={km === value}
-      locked={!isPro && km < RADIUS_KM.freeMin}
+      locked={!isPro && proChoiceIn({radius_km: km}) !== null}
       onPress={() => onChange(km)}
     />
   ));

@@ -13,21 +13,23 @@ export const RECENCY_LABELS = {
 
 export const radiusLabel = (km: number) => `${km} km`;
 
-const nameOf = (category: Category) => CATEGORIES[category].label;
+const labelOf = (category: Category) => CATEGORIES[category].label;
 
 /** "All categories", "Books" or "3 categories". */
 export function categoriesLabel([first, ...others]: Category[]): string {
   if (!first) {
     return 'All categories';
   }
-  return others.length ? countOf(others.length + 1, 'category') : nameOf(first);
+  return others.length
+    ? countOf(others.length + 1, 'category')
+    : labelOf(first);
 }
 
 /** "Books and plants within 2 km". */
 export function suggestName({categories, radius_km}: ItemFilters): string {
   const what =
     categories.length === 2
-      ? capitalize(categories.map(nameOf).join(' and '))
+      ? capitalize(categories.map(labelOf).join(' and '))
       : categoriesLabel(categories);
   return `${what} within ${radiusLabel(radius_km)}`;
 }
@@ -36,7 +38,7 @@ export function suggestName({categories, radius_km}: ItemFilters): string {
 export function describeFilters(filters: ItemFilters): string {
   const {categories, radius_km, conditions, recency_hours} = filters;
   return dotted(
-    categories.map(nameOf).join(', ') || categoriesLabel([]),
+    categories.map(labelOf).join(', ') || categoriesLabel([]),
     `Within ${radiusLabel(radius_km)}`,
     conditions.map(condition => CONDITION_LABELS[condition]).join(', '),
     recency_hours && RECENCY_LABELS[recency_hours],

@@ -10,7 +10,7 @@ import {
   type BadgeProps,
   type IconName,
 } from '../../ui';
-import {LOCATION_TYPES} from '../items/labels';
+import {LOCATION_TYPES, STATE_BADGES} from '../items/labels';
 
 const KINDS: Record<PostType, {label: string; icon: IconName}> = {
   item: {label: 'Item', icon: 'gift-outline'},
@@ -19,10 +19,8 @@ const KINDS: Record<PostType, {label: string; icon: IconName}> = {
 };
 
 const STATES: Record<Exclude<ThreadPostState, 'open'>, BadgeProps> = {
-  reserved: {label: 'Reserved', icon: 'bookmark', tone: 'amber'},
-  taken: {label: 'Taken', icon: 'checkmark-done', tone: 'green'},
+  ...STATE_BADGES,
   fulfilled: {label: 'Fulfilled', icon: 'checkmark-done', tone: 'green'},
-  expired: {label: 'Expired', icon: 'hourglass-outline'},
   ended: {label: 'Ended', icon: 'hourglass-outline'},
   closed: {label: 'Closed', icon: 'close-circle-outline'},
   cancelled: {label: 'Cancelled', icon: 'close-circle', tone: 'danger'},

@@ -3,13 +3,7 @@ import {endsSoon, statusAt} from '../../../contract/itemLife';
 import type {Item} from '../../../contract/items';
 import {formatTimeLeft} from '../../format/time';
 import {Badge, Inline} from '../../ui';
-import {LOCATION_TYPES} from './labels';
-
-const ENDINGS = {
-  taken: {label: 'Taken', icon: 'checkmark-done', tone: 'green'},
-  expired: {label: 'Expired', icon: 'hourglass-outline'},
-  removed: {label: 'Removed', icon: 'trash-outline'},
-} as const;
+import {LOCATION_TYPES, STATE_BADGES} from './labels';
 
 interface Props {
   item: Item;
@@ -23,12 +17,12 @@ interface Props {
 function StateBadges({item, now, alwaysTimeLeft}: Props) {
   const status = statusAt(item, now);
   if (status !== 'active') {
-    return <Badge {...ENDINGS[status]} />;
+    return <Badge {...STATE_BADGES[status]} />;
   }
   const soon = endsSoon(item, now);
   return (
     <>
-      {item.reserved && <Badge label="Reserved" icon="bookmark" tone="amber" />}
+      {item.reserved && <Badge {...STATE_BADGES.reserved} />}
       {(soon || alwaysTimeLeft) && (
         <Badge
           label={`Ends in ${formatTimeLeft(item.expires_at, now)}`}

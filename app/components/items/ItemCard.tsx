@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import type {Item} from '../../../contract/items';
-import {SHADOW, SPACE} from '../../styles';
+import {SPACE} from '../../styles';
 import {Card} from '../../ui';
 import {ItemSummary} from './ItemSummary';
 import {useOpenItem} from './useOpenItem';
@@ -15,7 +15,8 @@ export const ItemCard = memo(({item, variant = 'list'}: Props) => {
   const openItem = useOpenItem();
   return (
     <Card
-      style={[styles.card, variant === 'map' && styles.floating]}
+      floating={variant === 'map'}
+      style={styles.card}
       onPress={() => openItem(item)}>
       <ItemSummary item={item} variant={variant} />
     </Card>
@@ -24,5 +25,4 @@ export const ItemCard = memo(({item, variant = 'list'}: Props) => {
 
 const styles = StyleSheet.create({
   card: {padding: SPACE.sm},
-  floating: {boxShadow: SHADOW.floating},
 });

@@ -16,6 +16,13 @@ export const LOCATION_TYPES = {
   home: {label: 'From a home', icon: 'home', tone: 'blue'},
 } as const;
 
+export const STATE_BADGES = {
+  reserved: {label: 'Reserved', icon: 'bookmark', tone: 'amber'},
+  taken: {label: 'Taken', icon: 'checkmark-done', tone: 'green'},
+  expired: {label: 'Expired', icon: 'hourglass-outline'},
+  removed: {label: 'Removed', icon: 'trash-outline'},
+} as const;
+
 /** "3 days" or "14 days". */
 export function lifeOf(type: LocationType): string {
   return countOf(LIFE_HOURS[type] / 24, 'day');

@@ -28,16 +28,14 @@ export function useItemAction(
 export function useMarkTaken() {
   const {mutate, isPending} = useItemAction('taken', justRehomed.set);
 
-  async function markTaken({id, title}: Pick<Item, 'id' | 'title'>) {
-    const sure = await confirm({
+  function markTaken({id, title}: Pick<Item, 'id' | 'title'>) {
+    confirm({
       title: 'Has it been taken?',
       message: `“${title}” will leave the map, and anyone who asked about it will be told.`,
       confirmLabel: 'Yes, it’s taken',
       cancelLabel: 'Not yet',
+      onConfirm: () => mutate(id),
     });
-    if (sure) {
-      mutate(id);
-    }
   }
 
   return {markTaken, isPending};
@@ -60,16 +58,14 @@ export function useDeleteItem({id, title}: Item, onDeleted: () => void) {
     },
   });
 
-  async function deleteItem() {
-    const sure = await confirm({
+  function deleteItem() {
+    confirm({
       title: 'Delete this item?',
       message: `“${title}” and its photos will be removed for good.`,
       confirmLabel: 'Delete item',
       destructive: true,
+      onConfirm: () => mutate(),
     });
-    if (sure) {
-      mutate();
-    }
   }
 
   return {deleteItem, isPending};

@@ -1,6 +1,6 @@
 import type {ComponentProps} from 'react';
 import {View} from 'react-native';
-import {makeStyles, RADIUS, SHADOW, SPACE} from '../../styles';
+import {makeStyles, RADIUS, SPACE} from '../../styles';
 import {Button, Card, Icon, Inline, Text, type EmptyState} from '../../ui';
 
 /** An `EmptyState` as a card at the foot of a map. */
@@ -12,7 +12,7 @@ export function MapNote({
 }: Omit<ComponentProps<typeof EmptyState>, 'tone'>) {
   const styles = useStyles();
   return (
-    <Card style={styles.card}>
+    <Card floating style={styles.card}>
       <Inline gap={SPACE.md}>
         <View style={styles.disc}>
           <Icon name={icon} size={26} color="action" />
@@ -36,7 +36,6 @@ const useStyles = makeStyles(colors => ({
     gap: SPACE.md,
     marginHorizontal: SPACE.lg,
     marginVertical: SPACE.md,
-    boxShadow: SHADOW.floating,
   },
   disc: {
     padding: 13,

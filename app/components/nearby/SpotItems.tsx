@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Point} from '../../../contract/geo';
 import type {Item} from '../../../contract/items';
 import type {ItemSearch} from '../../../contract/nearby';
-import {SHADOW, SPACE} from '../../styles';
+import {SPACE} from '../../styles';
 import {Card, Inline, Text, Thumbnail} from '../../ui';
 import {SpotPager} from '../map/SpotPager';
 import type {MapPin, Spot} from '../map/spots';
@@ -15,6 +15,7 @@ function PinCard({pin, note}: {pin: MapPin; note: string}) {
   const navigation = useNavigation();
   return (
     <Card
+      floating
       style={styles.card}
       onPress={() => navigation.navigate('ItemDetail', {id: pin.id})}>
       <Inline gap={SPACE.md}>
@@ -71,6 +72,6 @@ export function SpotItems({spot, search, from, known}: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: {padding: SPACE.sm, boxShadow: SHADOW.floating},
+  card: {padding: SPACE.sm},
   words: {flex: 1, gap: SPACE.xs},
 });

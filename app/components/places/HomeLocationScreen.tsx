@@ -45,16 +45,14 @@ export function HomeLocationScreen({navigation}: ScreenProps<'HomeLocation'>) {
     );
   }
 
-  async function remove() {
-    const sure = await confirm({
+  function remove() {
+    confirm({
       title: 'Remove your home location?',
       message: 'Kerbfind will ask for a suburb whenever your location is off.',
       confirmLabel: 'Remove',
       destructive: true,
+      onConfirm: () => save(null),
     });
-    if (sure) {
-      save(null);
-    }
   }
 
   const removeButton = home && (

@@ -1,5 +1,6 @@
 import {useController} from 'react-hook-form';
-import {ChoiceChips} from '../../ui';
+import {StyleSheet, View} from 'react-native';
+import {Chip, FieldError, Text} from '../../ui';
 import {FieldAnchor} from './FieldAnchor';
 
 interface Props<Value> {
@@ -11,17 +12,34 @@ interface Props<Value> {
 
 export function ChoiceField<Value extends string>({
   name,
-  ...chips
+  label,
+  options,
+  labelOf,
 }: Props<Value>) {
   const {field, fieldState} = useController({name});
   return (
     <FieldAnchor ref={field.ref}>
-      <ChoiceChips
-        {...chips}
-        value={field.value}
-        error={fieldState.error?.message}
-        onChange={field.onChange}
-      />
+      <View style={styles.field}>
+        <Text variant="label">{label}</Text>
+        <View role="radiogroup" aria-label={label} style={styles.chips}>
+          {options.map(option => (
+            <Chip
+              key={option}
+              label={labelOf(option)}
+              selected={option === field.value}
+              style={styles.chip}
+              onPress={() => field.onChange(option)}
+            />
+          ))}
+        </View>
+        <FieldError message={fieldState.error?.message} />
+      </View>
     </FieldAnchor>
   );
 }
+
+const styles = StyleSheet.create({
+  field: {gap: 2},
+  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
+  chip: {flexGrow: 1},
+});

@@ -14,17 +14,15 @@ interface Props {
 
 /** Heads a form that opened with a draft in it. */
 export function DraftNotice({restored, sending, onStartOver}: Props) {
-  async function askToStartOver() {
-    const sure = await confirm({
+  function askToStartOver() {
+    confirm({
       title: 'Discard this draft?',
       message: 'What you added here will be lost.',
       confirmLabel: 'Discard draft',
       cancelLabel: 'Keep it',
       destructive: true,
+      onConfirm: () => onStartOver(),
     });
-    if (sure) {
-      onStartOver();
-    }
   }
 
   return sending ? (

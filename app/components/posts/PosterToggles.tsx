@@ -1,7 +1,7 @@
 import {useController} from 'react-hook-form';
-import {View} from 'react-native';
-import {makeStyles, SPACE} from '../../styles';
-import {confirm, Notice, ToggleRow} from '../../ui';
+import {StyleSheet, View} from 'react-native';
+import {SPACE} from '../../styles';
+import {confirm, Notice, RowRule, ToggleRow} from '../../ui';
 
 type Values = Record<'anonymous' | 'allow_messages', boolean>;
 
@@ -12,29 +12,31 @@ interface Props {
   messagesOffWarning?: string;
 }
 
-const askToShowName = () =>
+const askToShowName = (onConfirm: () => void) =>
   confirm({
     title: 'Show your name?',
     message:
       'Your name and photo will show on this post, and on the comments and messages that you’ve already written about it.',
     confirmLabel: 'Show my name',
     cancelLabel: 'Stay anonymous',
+    onConfirm,
   });
 
 export function PosterToggles({wasAnonymous, messagesOffWarning}: Props) {
-  const styles = useStyles();
   const anonymous = useController<Values>({name: 'anonymous'}).field;
   const messages = useController<Values>({name: 'allow_messages'}).field;
 
-  async function setAnonymous(value: boolean) {
-    if (value || !wasAnonymous || (await askToShowName())) {
+  function setAnonymous(value: boolean) {
+    if (wasAnonymous && !value) {
+      askToShowName(() => anonymous.onChange(value));
+    } else {
       anonymous.onChange(value);
     }
   }
 
   return (
     <View style={styles.rows}>
-      <View style={styles.rule} />
+      <RowRule />
       <ToggleRow
         label="Post anonymously"
         icon="eye-off-outline"
@@ -44,7 +46,7 @@ export function PosterToggles({wasAnonymous, messagesOffWarning}: Props) {
         value={anonymous.value}
         onChange={setAnonymous}
       />
-      <View style={styles.rule} />
+      <RowRule />
       <ToggleRow
         label="Allow messages"
         icon="chatbubble-outline"
@@ -59,8 +61,7 @@ export function PosterToggles({wasAnonymous, messagesOffWarning}: Props) {
   );
 }
 
-const useStyles = makeStyles(colors => ({
+const styles = StyleSheet.create({
   // They continue the list that the place's row begins.
   rows: {marginTop: -SPACE.sm},
-  rule: {height: 1, marginLeft: 34, backgroundColor: colors.divider},
-}));
+});

@@ -3,8 +3,9 @@ import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {View} from 'react-native';
 import {TEXT_LIMITS} from '../../../contract/limits';
-import {makeStyles, RADIUS, SPACE} from '../../styles';
+import {makeStyles, SPACE} from '../../styles';
 import {
+  FieldBox,
   FieldError,
   Inline,
   Input,
@@ -39,8 +40,7 @@ export function TitleFields({titlePlaceholder, name = 'description'}: Props) {
 
   return (
     <View style={styles.fields}>
-      <View
-        style={[styles.box, focused && styles.focused, wrong && styles.wrong]}>
+      <FieldBox focused={focused} wrong={wrong}>
         <View style={styles.title}>
           <LabelledInput
             {...inputOf(title)}
@@ -60,7 +60,7 @@ export function TitleFields({titlePlaceholder, name = 'description'}: Props) {
             max={TEXT_LIMITS.description.max}
           />
         </Inline>
-      </View>
+      </FieldBox>
       <FieldError message={title.fieldState.error?.message} />
       <FieldError message={more.fieldState.error?.message} />
     </View>
@@ -69,13 +69,5 @@ export function TitleFields({titlePlaceholder, name = 'description'}: Props) {
 
 const useStyles = makeStyles(colors => ({
   fields: {gap: SPACE.xs, marginVertical: 2},
-  box: {
-    paddingHorizontal: 14,
-    borderRadius: RADIUS.field,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
   title: {borderBottomWidth: 1, borderBottomColor: colors.divider},
-  focused: {borderColor: colors.action},
-  wrong: {borderColor: colors.danger},
 }));

@@ -1,5 +1,6 @@
-import type {ScreenProps} from '../../navigation/routes';
 import {MANAGE_SUBSCRIPTION_URL} from '../../../contract/products';
+import type {ScreenProps} from '../../navigation/routes';
+import {useGoToMap} from '../../navigation/shortcuts';
 import {useServices} from '../../services/useServices';
 import {
   Button,
@@ -23,6 +24,7 @@ export function ProStatusScreen({navigation}: ScreenProps<'ProStatus'>) {
   const {links} = useServices();
   const query = useSubscription();
   const checkout = useCheckout();
+  const goToMap = useGoToMap();
 
   return (
     <Screen header={<Header title="Kerbfind Pro" />}>
@@ -42,11 +44,7 @@ export function ProStatusScreen({navigation}: ScreenProps<'ProStatus'>) {
               chevron
               onPress={() => navigation.navigate('AlertSettings')}
             />
-            <ListRow
-              {...BENEFITS.filters}
-              chevron
-              onPress={() => navigation.popTo('Tabs', {screen: 'Map'})}
-            />
+            <ListRow {...BENEFITS.filters} chevron onPress={goToMap} />
             <ListRow
               {...BENEFITS.saved}
               chevron

@@ -52,18 +52,16 @@ export function DeleteAccountScreen() {
     onSuccess: () => showToast('Your account has been deleted'),
   });
 
-  async function askToDelete() {
-    const sure = await confirm({
+  function askToDelete() {
+    confirm({
       title: 'Delete your account?',
       message:
         'This can’t be undone. A subscription goes on until you cancel it in the App Store.',
       confirmLabel: 'Delete for good',
       cancelLabel: 'Keep my account',
       destructive: true,
+      onConfirm: () => deletion.mutate(),
     });
-    if (sure) {
-      deletion.mutate();
-    }
   }
 
   return (

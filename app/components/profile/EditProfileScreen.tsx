@@ -6,17 +6,15 @@ import {ProfileForm} from './ProfileForm';
 
 function AskBeforeLeaving() {
   const navigation = useNavigation();
-  usePreventRemove(true, async ({data}) => {
-    const sure = await confirm({
+  usePreventRemove(true, ({data}) => {
+    confirm({
       title: 'Discard your changes?',
       message: 'Your name and photo will stay as they were.',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
       destructive: true,
+      onConfirm: () => navigation.dispatch(data.action),
     });
-    if (sure) {
-      navigation.dispatch(data.action);
-    }
   });
   return null;
 }

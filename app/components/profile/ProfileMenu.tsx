@@ -20,15 +20,13 @@ export function ProfileMenu({activePosts}: {activePosts?: number}) {
   const hasSubscribed = me.pro_expires_at !== null;
   const lock = isPro ? null : <ProBadge />;
 
-  async function askToSignOut() {
-    const sure = await confirm({
+  function askToSignOut() {
+    confirm({
       title: 'Sign out?',
       message: 'Your posts and messages stay. Drafts on this phone are erased.',
       confirmLabel: 'Sign out',
+      onConfirm: () => signOut.mutate(),
     });
-    if (sure) {
-      signOut.mutate();
-    }
   }
 
   return (

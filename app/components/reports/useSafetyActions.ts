@@ -84,20 +84,18 @@ export function useSafetyActions({
     });
   }
 
-  async function askToBlock() {
+  function askToBlock() {
     const effect = author
       ? 'You won’t see their posts, comments or messages.'
       : 'You won’t see this post, or messages about it.';
     const pickup = endsHandover ? ' This also calls off the pickup.' : '';
-    const sure = await confirm({
+    confirm({
       title: `Block ${name}?`,
       message: `${effect} They won’t know they’re blocked, and you can undo it in Profile.${pickup}`,
       confirmLabel: 'Block',
       destructive: true,
+      onConfirm: () => block.mutate(),
     });
-    if (sure) {
-      block.mutate();
-    }
   }
 
   const reporting: MenuAction = {

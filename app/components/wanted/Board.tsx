@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import type {Circle} from '../../../contract/geo';
+import {countLoaded} from '../../format/words';
 import {SPACE} from '../../styles';
 import {Button, EmptyState, PagedList} from '../../ui';
 import {DistanceChip} from '../feeds/DistanceChip';
 import {SectionHeading} from '../feeds/SectionHeading';
-import {countLoaded} from './countLoaded';
 import {OwnRequestCard} from './OwnRequestCard';
 import {useNeighboursRequests, useOwnRequests} from './queries';
 import {RequestCard} from './RequestCard';

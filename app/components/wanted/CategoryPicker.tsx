@@ -1,9 +1,8 @@
 import {Picker} from '@react-native-picker/picker';
 import {useController} from 'react-hook-form';
-import {View} from 'react-native';
 import {categorySchema, type Category} from '../../../contract/posts';
-import {makeStyles, RADIUS, TARGET, TYPE} from '../../styles';
-import {CATEGORIES, FieldError, Text} from '../../ui';
+import {makeStyles, TARGET, TYPE} from '../../styles';
+import {CATEGORIES, FieldBox, FieldError, Text} from '../../ui';
 import {FieldAnchor} from '../posts/FieldAnchor';
 
 // A wheel always rests on a row, so the first stands for no choice.
@@ -17,7 +16,7 @@ export function CategoryPicker() {
   return (
     <FieldAnchor ref={field.ref}>
       <Text variant="label">Category</Text>
-      <View style={[styles.box, fieldState.invalid && styles.wrong]}>
+      <FieldBox wrong={fieldState.invalid} style={styles.box}>
         <Picker<Category | typeof UNCHOSEN>
           accessibilityLabel="Category"
           selectedValue={field.value ?? UNCHOSEN}
@@ -33,7 +32,7 @@ export function CategoryPicker() {
             />
           ))}
         </Picker>
-      </View>
+      </FieldBox>
       <FieldError message={fieldState.error?.message} />
     </FieldAnchor>
   );
@@ -46,14 +45,7 @@ const useStyles = makeStyles(colors => {
     color: colors.text,
   };
   return {
-    box: {
-      paddingHorizontal: 10,
-      overflow: 'hidden',
-      borderRadius: RADIUS.field,
-      borderWidth: 1,
-      borderColor: colors.border,
-    },
-    wrong: {borderColor: colors.danger},
+    box: {paddingHorizontal: 10, overflow: 'hidden'},
     picker: {
       ...ink,
       minHeight: TARGET,

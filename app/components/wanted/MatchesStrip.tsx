@@ -1,8 +1,8 @@
 import {View} from 'react-native';
 import type {WantedRequest} from '../../../contract/requests';
+import {countLoaded} from '../../format/words';
 import {makeStyles, RADIUS, SPACE} from '../../styles';
 import {CATEGORIES, Icon, Inline, Text, Thumbnail} from '../../ui';
-import {countLoaded} from './countLoaded';
 import {useMatches} from './queries';
 
 const MOST_PHOTOS = 3;

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {MATCH_RADIUS_KM, type WantedRequest} from '../../../contract/requests';
+import {countLoaded} from '../../format/words';
 import type {ScreenProps} from '../../navigation/routes';
 import {SPACE} from '../../styles';
 import {
@@ -15,7 +16,6 @@ import {
 import {SectionHeading} from '../feeds/SectionHeading';
 import {ItemCard} from '../items/ItemCard';
 import {PostDetailLoader} from '../posts/PostDetailLoader';
-import {countLoaded} from './countLoaded';
 import {OwnRequestSummary} from './OwnRequestSummary';
 import {useMatches, useRequest} from './queries';
 import {SeekerButtons} from './SeekerButtons';

@@ -4,10 +4,9 @@ import {distanceMetres} from '../../../contract/geo';
 import type {Item} from '../../../contract/items';
 import {nameOf} from '../../../contract/posts';
 import {formatDistance} from '../../format/distance';
-import {dotted} from '../../format/words';
+import {countLoaded, dotted} from '../../format/words';
 import {SPACE} from '../../styles';
 import {Avatar, Button, Card, Icon, Inline, Notice, Text} from '../../ui';
-import {countLoaded} from './countLoaded';
 import {OfferButton} from './OfferButton';
 import {useSeekers} from './queries';
 

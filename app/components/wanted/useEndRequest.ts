@@ -55,10 +55,8 @@ export function useEndRequest(onDeleted?: () => void) {
     },
   });
 
-  async function askToEnd(id: string, ending: Ending) {
-    if (await confirm(ENDINGS[ending])) {
-      mutate({id, ending});
-    }
+  function askToEnd(id: string, ending: Ending) {
+    confirm({...ENDINGS[ending], onConfirm: () => mutate({id, ending})});
   }
 
   return {askToEnd, isEnding: isPending};

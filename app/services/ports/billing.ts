@@ -1,8 +1,9 @@
+import type {Plan} from '../../../contract/products';
 import type {Subscribe} from './subscription';
 
 export interface StoreProduct {
   id: string;
-  period: 'monthly' | 'yearly';
+  period: Plan;
   /** The price as the store writes it, in the buyer's currency. */
   displayPrice: string;
   price: number;

@@ -2,23 +2,20 @@ import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {nameOf} from '../../../../contract/posts';
 import type {Thread} from '../../../../contract/threads';
 import {api} from '../../../services/api/client';
-import {confirm} from '../../../ui';
+import {confirm, type Question} from '../../../ui';
 import {storeHandoverStep} from '../cache';
 
 function useConfirmedRemoval(
   path: string,
-  question: Parameters<typeof confirm>[0],
+  question: Omit<Question, 'onConfirm'>,
 ) {
   const queryClient = useQueryClient();
   const {mutate, isPending} = useMutation({
     mutationFn: () => api.delete<Thread>(path),
     onSuccess: thread => storeHandoverStep(queryClient, thread),
   });
-  async function ask() {
-    if (await confirm({...question, destructive: true})) {
-      mutate();
-    }
-  }
+  const ask = () =>
+    confirm({...question, destructive: true, onConfirm: mutate});
   return {ask, isPending};
 }
 

@@ -1,6 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
+import {useGoToMap} from '../../../navigation/shortcuts';
 import {
   EmptyState,
   OfflineNotice,
@@ -15,7 +15,7 @@ import {InboxEntry} from './InboxEntry';
 import {toInboxRows} from './inboxRows';
 
 export function InboxScreen() {
-  const navigation = useNavigation();
+  const goToMap = useGoToMap();
   const moments = useMoments();
   const query = useInfiniteQuery(inboxQuery);
   const rows = useMemo(
@@ -45,7 +45,7 @@ export function InboxScreen() {
             message="Ask about something you could use, or give something away. Every handover keeps a good thing out of landfill."
             action={{
               label: 'See what’s nearby',
-              onPress: () => navigation.navigate('Tabs', {screen: 'Map'}),
+              onPress: goToMap,
             }}
           />
         }

@@ -8,16 +8,14 @@ import type {Outbox, Unsent} from './useOutbox';
 export function UnsentRow({unsent, outbox}: {unsent: Unsent; outbox: Outbox}) {
   const online = useOnline();
 
-  async function askToDelete() {
-    const sure = await confirm({
+  function askToDelete() {
+    confirm({
       title: 'Delete this message?',
       message: 'It hasn’t been sent.',
       confirmLabel: 'Delete',
       destructive: true,
+      onConfirm: () => outbox.discard(unsent.key),
     });
-    if (sure) {
-      outbox.discard(unsent.key);
-    }
   }
 
   return (

@@ -1,6 +1,7 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import type {Item} from '../../../../contract/items';
+import {useGoToMap} from '../../../navigation/shortcuts';
 import {Button, Inline, OfflineNotice} from '../../../ui';
 import {useDirections} from '../../places/useDirections';
 import {MessageButton} from '../../posts/MessageButton';
@@ -33,6 +34,7 @@ function FinderActions({item}: {item: Item}) {
 
 function EndedActions({item, now}: {item: Item; now: Date}) {
   const navigation = useNavigation();
+  const goToMap = useGoToMap();
   return (
     <>
       <EndingNotice item={item} now={now} />
@@ -51,9 +53,7 @@ function EndedActions({item, now}: {item: Item; now: Date}) {
         <Button
           label="See what else is nearby"
           icon="map-outline"
-          onPress={() =>
-            navigation.dispatch(StackActions.popTo('Tabs', {screen: 'Map'}))
-          }
+          onPress={goToMap}
         />
       )}
     </>

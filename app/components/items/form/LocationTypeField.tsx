@@ -26,13 +26,14 @@ const CHOICES = {
   home: {label: 'From my home', shows: 'Area only'},
 };
 
-function askToReveal({reserved}: Item) {
+function askToReveal({reserved}: Item, onConfirm: () => void) {
   const release = reserved ? ' Its reservation will be released.' : '';
-  return confirm({
+  confirm({
     title: 'Put it on the kerb?',
     message: `Everyone will see the exact spot, and the post will end within ${lifeOf('kerb')}.${release}`,
     confirmLabel: 'Show the exact spot',
     cancelLabel: 'Keep it private',
+    onConfirm,
   });
 }
 
@@ -87,12 +88,14 @@ export function LocationTypeField({edited}: {edited?: Item}) {
     name: 'location_type',
   });
 
-  async function choose(type: LocationType) {
+  function choose(type: LocationType) {
     const revealsHome =
       edited?.location_type === 'home' &&
       field.value === 'home' &&
       type === 'kerb';
-    if (!revealsHome || (await askToReveal(edited))) {
+    if (revealsHome) {
+      askToReveal(edited, () => field.onChange(type));
+    } else {
       field.onChange(type);
     }
   }

@@ -1,6 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import type {AlertRule} from '../../../../contract/pro';
 import {useIsPro} from '../../../auth/me';
+import {useOpenPaywall} from '../../../navigation/shortcuts';
 import {DEFAULT_FILTERS} from '../../../store/filters';
 import {
   EmptyState,
@@ -13,7 +14,6 @@ import {
 import {describeFilters} from '../../filters/words';
 import {NoOrigin} from '../../places/NoOrigin';
 import {useOrigin} from '../../places/useOrigin';
-import {useOpenPaywall} from '../useOpenPaywall';
 import {alertRuleQuery, chosenCategories} from './alertRule';
 import {AlertRuleEditor} from './AlertRuleEditor';
 
