@@ -1,7 +1,13 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Picture, Pin, pinFrame, type PictureName} from '../ui';
-import {SCENE, StreetScene} from './StreetScene';
+import {
+  Picture,
+  Pin,
+  pinFrame,
+  SCENE,
+  StreetScene,
+  type PictureName,
+} from '../ui';
 
 const PINS: {
   name: PictureName;

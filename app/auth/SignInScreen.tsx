@@ -2,7 +2,6 @@ import {useMutation} from '@tanstack/react-query';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {authProviderSchema, type AuthProvider} from '../../contract/account';
-import {LegalLinks} from '../components/profile/LegalLinks';
 import {explain} from '../services/api/errors';
 import {useAppDispatch} from '../store';
 import {SPACE} from '../styles';
@@ -10,6 +9,7 @@ import {
   FieldError,
   Icon,
   Inline,
+  LegalLinks,
   Logo,
   OfflineNotice,
   Screen,

@@ -1,8 +1,8 @@
 import {sortBy} from 'es-toolkit';
 import {expect, it} from 'vitest';
 import {toAgenda} from '../../app/components/events/agenda';
-import {blankEvent} from '../../app/components/events/eventForm';
 import {zoneNote} from '../../app/components/events/eventTimes';
+import {blankEvent} from '../../app/components/events/form/eventValues';
 import {formatHours} from '../../contract/eventHours';
 
 const sale = (id, starts_at, ends_at, status = 'upcoming') => ({

@@ -1,7 +1,7 @@
 // @vitest-environment node
 import {expect, it} from 'vitest';
-import {createPost} from '../../app/components/posts/createPost';
-import {PostDraft} from '../../app/components/posts/PostDraft';
+import {createPost} from '../../app/components/posts/form/createPost';
+import {PostDraft} from '../../app/components/posts/form/PostDraft';
 import {connectApi} from '../../app/services/api/client';
 import {UserStore} from '../../app/services/storage/UserStore';
 import {freshSpot, itemFields} from '../support/fixtures';

@@ -1,8 +1,7 @@
 import {useMemo} from 'react';
 import {useNow} from '../../services/useNow';
-import {EmptyState, PagedList} from '../../ui';
+import {EmptyState, PagedList, SectionHeading} from '../../ui';
 import {DistanceChip} from '../feeds/DistanceChip';
-import {SectionHeading} from '../feeds/SectionHeading';
 import {toAgenda} from './agenda';
 import {EventCard} from './EventCard';
 import {useNearbyEvents, type EventFilter} from './queries';

@@ -5,8 +5,8 @@ import {
 } from '../../../contract/events';
 import {useNow} from '../../services/useNow';
 import {Badge, Inline, type BadgeProps} from '../../ui';
-import {EVENT_LOOKS, FOOD_KIND_LABELS} from './eventKinds';
 import {isStillOn, statusAt} from './eventTimes';
+import {EVENT_LOOKS, FOOD_KIND_LABELS} from './labels';
 
 const STATUS_BADGES: Record<EventStatus, BadgeProps> = {
   upcoming: {label: 'Upcoming', icon: 'time', tone: 'blue'},

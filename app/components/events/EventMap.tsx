@@ -9,8 +9,8 @@ import {SpotPager} from '../map/SpotPager';
 import type {MapPin} from '../map/spots';
 import {LocationBanner} from '../places/LocationBanner';
 import {EventCard} from './EventCard';
-import {EVENT_LOOKS} from './eventKinds';
 import {isStillOn} from './eventTimes';
+import {EVENT_LOOKS} from './labels';
 import {useNearbyEvents, type EventFilter} from './queries';
 import {useNoEvents} from './useNoEvents';
 

@@ -2,7 +2,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {eventTypeSchema, type EventType} from '../../../contract/events';
 import {SPACE} from '../../styles';
 import {Chip} from '../../ui';
-import {EVENT_LOOKS} from './eventKinds';
+import {EVENT_LOOKS} from './labels';
 
 interface Props {
   value: EventType | null;

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {EVENT_LOOKS} from './eventKinds';
+import {EVENT_LOOKS} from './labels';
 import type {EventFilter} from './queries';
 
 /** What the list and the map both say when they are empty. */

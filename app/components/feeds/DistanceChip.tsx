@@ -4,8 +4,8 @@ import {useIsPro} from '../../auth/me';
 import {SPACE} from '../../styles';
 import {Chip, showMenu} from '../../ui';
 import {RADII_KM} from '../filters/choices';
+import {radiusLabel} from '../filters/labels';
 import {useFilters, useSetFilters} from '../filters/useFilters';
-import {radiusLabel} from '../filters/words';
 
 /** Ends a list: says how far it reaches, and offers to change that. */
 export function DistanceChip() {

@@ -5,11 +5,16 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {SPACE} from '../../styles';
 import {CATEGORIES, Chip} from '../../ui';
 import {FiltersSheet, type SheetTopic} from './FiltersSheet';
+import {categoriesLabel, radiusLabel} from './labels';
 import {useFilters} from './useFilters';
-import {categoriesLabel, radiusLabel} from './words';
+
+interface Props {
+  floating: boolean;
+  resultCount?: number;
+}
 
 /** The chips above the map or the list, and the sheet that they open. */
-export function FilterBar({floating}: {floating?: boolean}) {
+export function FilterBar({floating, resultCount}: Props) {
   const {categories, radius_km, conditions, recency_hours} = useFilters();
   const [topic, setTopic] = useState<SheetTopic>('Filters');
   const [open, setOpen] = useState(false);
@@ -55,6 +60,7 @@ export function FilterBar({floating}: {floating?: boolean}) {
       </ScrollView>
       <FiltersSheet
         topic={topic}
+        resultCount={resultCount}
         visible={open && inFront}
         onClose={() => setOpen(false)}
       />

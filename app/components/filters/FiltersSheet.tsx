@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {countOf} from '../../format/words';
 import {DEFAULT_FILTERS} from '../../store/filters';
 import {Button, OfflineNotice, Sheet} from '../../ui';
-import {useResultCount} from '../nearby/useResultCount';
 import {SavedFilterChips, SaveFilterRow} from './SavedFilterShortcuts';
 import {SaveFilterSheet} from './SaveFilterSheet';
 import {
@@ -11,12 +10,11 @@ import {
   DistanceSection,
   RecencySection,
 } from './sections';
-import {useFilters, useSetFilters} from './useFilters';
+import {useSetFilters} from './useFilters';
 
 export type SheetTopic = 'Filters' | 'Category' | 'Distance';
 
-function ShowResults({onPress}: {onPress(): void}) {
-  const count = useResultCount(useFilters());
+function ShowResults({count, onPress}: {count?: number; onPress(): void}) {
   const results = count === undefined ? 'items' : countOf(count, 'item');
   return (
     <>
@@ -28,12 +26,13 @@ function ShowResults({onPress}: {onPress(): void}) {
 
 interface Props {
   topic: SheetTopic;
+  resultCount?: number;
   visible: boolean;
   onClose(): void;
 }
 
 /** Each choice takes effect at once, so the map behind shows what it does. */
-export function FiltersSheet({topic, visible, onClose}: Props) {
+export function FiltersSheet({topic, resultCount, visible, onClose}: Props) {
   const setFilters = useSetFilters();
   const [saving, setSaving] = useState(false);
   const reset = (
@@ -51,7 +50,7 @@ export function FiltersSheet({topic, visible, onClose}: Props) {
         visible={visible}
         title={topic}
         trailing={topic === 'Filters' ? reset : undefined}
-        footer={<ShowResults onPress={onClose} />}
+        footer={<ShowResults count={resultCount} onPress={onClose} />}
         onClose={onClose}>
         {topic === 'Distance' && <DistanceSection title="How far?" />}
         {topic === 'Category' && (

@@ -8,7 +8,7 @@ import {
 } from '../../../contract/pro';
 import {useOnline} from '../../services/useOnline';
 import {Button, OfflineNotice, Sheet, Text, TextField} from '../../ui';
-import {describeFilters} from './words';
+import {describeFilters} from './labels';
 
 interface Props {
   title: string;

@@ -1,7 +1,7 @@
+import {suggestName} from './labels';
 import {NameSheet} from './NameSheet';
 import {useSaveFilter} from './savedFilters';
 import {useFilters} from './useFilters';
-import {suggestName} from './words';
 
 export function SaveFilterSheet({onDone}: {onDone(): void}) {
   const filters = useFilters();

@@ -5,10 +5,10 @@ import {useIsPro} from '../../auth/me';
 import {useGoToMap, useOpenPaywall} from '../../navigation/shortcuts';
 import {SPACE} from '../../styles';
 import {Badge, Card, confirm, IconButton, ListRow, showMenu} from '../../ui';
+import {describeFilters} from './labels';
 import {NameSheet} from './NameSheet';
 import {sameFilters, useDeleteFilter, useRenameFilter} from './savedFilters';
 import {useFilters, useSetFilters} from './useFilters';
-import {describeFilters} from './words';
 
 export function SavedFilterCard({filter}: {filter: SavedFilter}) {
   const goToMap = useGoToMap();

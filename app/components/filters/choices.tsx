@@ -5,7 +5,7 @@ import {proChoiceIn} from '../../../contract/tiers';
 import {useIsPro} from '../../auth/me';
 import {CATEGORIES} from '../../ui';
 import {Choice} from './ChoiceGroup';
-import {radiusLabel} from './words';
+import {radiusLabel} from './labels';
 
 export const RADII_KM = [1, 2, 5, 10, 25];
 

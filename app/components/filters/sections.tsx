@@ -9,8 +9,8 @@ import {Inline, ProBadge, Text, Touchable, useLargeText} from '../../ui';
 import {CONDITION_LABELS} from '../items/labels';
 import {Choice, ChoiceGroup} from './ChoiceGroup';
 import {CategoryChoices, RadiusChoices} from './choices';
+import {radiusLabel, RECENCY_LABELS} from './labels';
 import {useFilters, useSetFilters} from './useFilters';
-import {radiusLabel, RECENCY_LABELS} from './words';
 
 /** Names the part of a section that needs Pro. */
 function ProPart({label}: {label: string}) {

@@ -13,14 +13,15 @@ import {distanceMetres, type Point} from '../../../contract/geo';
 import {useServices} from '../../services/useServices';
 import {useAppearance} from '../../styles';
 import {Chip, IconButton} from '../../ui';
+import {MapDisc} from '../places/MapDisc';
+import {boundsAt, cornerDistanceM} from '../places/regions';
+import {HereMarker} from './HereMarker';
 import {HomeAreas} from './HomeAreas';
 import {MapOverlay} from './MapOverlay';
-import {boundsAt, cornerDistanceM} from './regions';
 import {SpotMarker} from './SpotMarker';
 import {toSpot, type Spot} from './spots';
 import {spotsInView} from './spotsInView';
 import {useCamera, type Scene} from './useCamera';
-import {HereMarker, RadiusCircle} from './Whereabouts';
 
 /** "Search this area" shows once the map's middle is this share of the radius away. */
 const WELL_AWAY = 0.6;
@@ -96,10 +97,12 @@ export function PinMap({ref, noun, renderSpot, onSpotPress, ...props}: Props) {
           setSelection(undefined);
         }}>
         {seesEdge && (
-          <RadiusCircle
+          <MapDisc
             lat={circle.lat}
             lng={circle.lng}
-            radius_km={circle.radius_km}
+            radiusM={radiusM}
+            fill="rangeFill"
+            stroke="rangeStroke"
           />
         )}
         <HomeAreas spots={spots} region={region} />

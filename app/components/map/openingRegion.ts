@@ -1,7 +1,7 @@
 import {clamp, sortBy} from 'es-toolkit';
 import {distanceMetres, type Circle} from '../../../contract/geo';
 import type {MapRegion} from '../../services/ports/maps';
-import {diagonalM, regionAround} from './regions';
+import {diagonalM, regionAround} from '../places/regions';
 import {asCrowd, type MapPoint} from './spots';
 
 /** As many photo pins as fit across a phone without crowding into clusters. */

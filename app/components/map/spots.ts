@@ -2,7 +2,7 @@ import {sumBy} from 'es-toolkit';
 import type {Bounds} from '../../../contract/bounds';
 import type {Point} from '../../../contract/geo';
 import type {IconName} from '../../ui';
-import {boundsAt, diagonalM, enclose} from './regions';
+import {boundsAt, diagonalM, enclose} from '../places/regions';
 
 /** Zooming in would not part pins that are closer than this. */
 const ONE_PLACE_M = 20;

@@ -2,7 +2,7 @@ import {clamp, compact, sortBy} from 'es-toolkit';
 import Supercluster from 'supercluster';
 import {MOST_MARKERS} from '../../../contract/markers';
 import type {MapRegion} from '../../services/ports/maps';
-import {boundsInView} from './regions';
+import {boundsInView} from '../places/regions';
 import {toSpot, type MapPoint, type Spot} from './spots';
 
 /** Markers closer than this many points on the screen become one. */

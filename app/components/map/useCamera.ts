@@ -2,8 +2,13 @@ import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {contains} from '../../../contract/bounds';
 import type {Circle, Point} from '../../../contract/geo';
 import type {MapHandle} from '../../services/ports/maps';
+import {
+  boundsInView,
+  centreOf,
+  diagonalM,
+  regionAround,
+} from '../places/regions';
 import {openingRegion, wholeCircle} from './openingRegion';
-import {boundsInView, centreOf, diagonalM, regionAround} from './regions';
 import {isStack, type MapPoint, type Spot} from './spots';
 import type {SearchArea} from './useSearchArea';
 

@@ -7,16 +7,17 @@ import {
   MapListSwitch,
   Pinned,
   SearchField,
+  StatusBarHaze,
   type MapOrList,
 } from '../../ui';
 import {FilterBar} from '../filters/FilterBar';
 import {LocationBanner} from '../places/LocationBanner';
-import {StatusBarHaze} from '../posts/StatusBarHaze';
 
 interface Props {
   view: MapOrList;
   floating: boolean;
   keywords: string;
+  resultCount?: number;
   onViewChange(view: MapOrList): void;
   onKeywordsChange(keywords: string): void;
 }
@@ -44,7 +45,7 @@ export function NearbyHeader({view, floating, keywords, ...props}: Props) {
             onChange={props.onViewChange}
           />
         </Inline>
-        <FilterBar floating={floating} />
+        <FilterBar floating={floating} resultCount={props.resultCount} />
         <LocationBanner style={styles.banner} />
       </Pinned>
     </View>

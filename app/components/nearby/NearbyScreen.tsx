@@ -13,7 +13,7 @@ import {NearbyMap} from './NearbyMap';
 import {PostButton} from './PostButton';
 import {useKeptItemList} from './useItemList';
 import {useItemMap} from './useItemMap';
-import {SearchProvider} from './useResultCount';
+import {useResultCount} from './useResultCount';
 
 const TYPING_PAUSE_MS = 250;
 
@@ -30,13 +30,15 @@ function Results({area, centre}: {area: SearchArea; centre: Point}) {
   // Both views stay loaded: the list takes its count from the map, and a pin its card from the list.
   const whole = useItemMap('whole circle', search);
   const list = useKeptItemList(search, {sort, from});
+  const resultCount = useResultCount(search);
 
   return (
-    <SearchProvider value={search}>
+    <>
       <NearbyHeader
         view={view}
         floating={view === 'map' && area.canLocate}
         keywords={keywords}
+        resultCount={resultCount}
         onViewChange={setView}
         onKeywordsChange={setKeywords}
       />
@@ -58,7 +60,7 @@ function Results({area, centre}: {area: SearchArea; centre: Point}) {
           onSortChange={setSort}
         />
       )}
-    </SearchProvider>
+    </>
   );
 }
 

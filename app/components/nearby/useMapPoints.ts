@@ -2,8 +2,8 @@ import {useMemo} from 'react';
 import {contains} from '../../../contract/bounds';
 import type {ItemSearch} from '../../../contract/nearby';
 import type {MapRegion} from '../../services/ports/maps';
-import {boundsAt, boundsInView} from '../map/regions';
 import type {MapPoint} from '../map/spots';
+import {boundsAt, boundsInView} from '../places/regions';
 import {useItemMap, type LiveItemMap} from './useItemMap';
 
 /** Where the whole circle comes in clusters, the part in view is asked for in more detail. */

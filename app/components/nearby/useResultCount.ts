@@ -1,16 +1,11 @@
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
-import type {ItemFilters, ItemSearch} from '../../../contract/nearby';
-import {createProvidedValue} from '../../services/providedValue';
+import type {ItemSearch} from '../../../contract/nearby';
 import {itemMapQuery} from './queries';
 
-const [SearchProvider, useSearch] =
-  createProvidedValue<ItemSearch>('the search');
-export {SearchProvider};
-
-/** How many items the map's place and keywords would find with other filters. */
-export function useResultCount(filters: ItemFilters): number | undefined {
+/** How many items a search finds. The last count stays while the next loads. */
+export function useResultCount(search: ItemSearch): number | undefined {
   const {data, isPaused} = useQuery({
-    ...itemMapQuery({...useSearch(), ...filters}),
+    ...itemMapQuery(search),
     select: map => map.total,
     placeholderData: keepPreviousData,
   });

@@ -4,9 +4,9 @@ import {APPROXIMATE_RADIUS_M} from '../../../contract/privacyGrid';
 import {useServices} from '../../services/useServices';
 import {useAppearance} from '../../styles';
 import {Icon} from '../../ui';
-import {HomeArea} from '../map/HomeAreas';
-import {regionAround} from '../map/regions';
 import {CentrePin, type PinTone} from './CentrePin';
+import {HomeArea} from './MapDisc';
+import {regionAround} from './regions';
 
 const REACH_M = {exact: 70, approximate: APPROXIMATE_RADIUS_M * 1.25};
 

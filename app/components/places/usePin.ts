@@ -2,8 +2,8 @@ import {useRef, useState} from 'react';
 import {distanceMetres, type Point} from '../../../contract/geo';
 import type {Place} from '../../../contract/places';
 import type {MapHandle, MapRegion} from '../../services/ports/maps';
-import {regionAround} from '../map/regions';
 import {usePlaceNames} from './queries';
+import {regionAround} from './regions';
 
 const WORLD: MapRegion = {lat: 0, lng: 70, latSpan: 120, lngSpan: 170};
 const CLOSE_UP_M = 110;

@@ -6,6 +6,7 @@ import {
   Button,
   Header,
   Icon,
+  LegalLinks,
   ListRow,
   OfflineNotice,
   QueryFallback,
@@ -13,7 +14,6 @@ import {
   Screen,
   ScrollBody,
 } from '../../ui';
-import {LegalLinks} from '../profile/LegalLinks';
 import {BENEFITS} from './benefits';
 import {CheckoutNotice} from './paywall/CheckoutNotice';
 import {useCheckout} from './paywall/useCheckout';

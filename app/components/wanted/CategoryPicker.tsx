@@ -3,7 +3,7 @@ import {useController} from 'react-hook-form';
 import {categorySchema, type Category} from '../../../contract/posts';
 import {makeStyles, TARGET, TYPE} from '../../styles';
 import {CATEGORIES, FieldBox, FieldError, Text} from '../../ui';
-import {FieldAnchor} from '../posts/FieldAnchor';
+import {FieldAnchor} from '../posts/form/FieldAnchor';
 
 // A wheel always rests on a row, so the first stands for no choice.
 const UNCHOSEN = '';

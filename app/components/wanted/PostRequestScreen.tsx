@@ -5,12 +5,12 @@ import {categorySchema} from '../../../contract/posts';
 import {newRequestSchema, type WantedRequest} from '../../../contract/requests';
 import type {ScreenProps} from '../../navigation/routes';
 import {showToast, Text} from '../../ui';
-import {chosen} from '../posts/chosen';
-import {PostDetailLoader} from '../posts/PostDetailLoader';
-import {PostForm} from '../posts/PostForm';
-import {PostPlaceField} from '../posts/PostPlaceField';
-import {TitleFields} from '../posts/TitleFields';
-import {usePostForm} from '../posts/usePostForm';
+import {chosen} from '../posts/form/chosen';
+import {PostForm} from '../posts/form/PostForm';
+import {PostPlaceField} from '../posts/form/PostPlaceField';
+import {TitleFields} from '../posts/form/TitleFields';
+import {usePostForm} from '../posts/form/usePostForm';
+import {PostLoader} from '../posts/PostLoader';
 import {CategoryPicker} from './CategoryPicker';
 import {useRequest, useStoreRequest} from './queries';
 
@@ -58,9 +58,9 @@ function RequestForm({editing}: {editing?: WantedRequest}) {
 
 function EditRequest({id}: {id: string}) {
   return (
-    <PostDetailLoader query={useRequest(id)} noun="request">
+    <PostLoader query={useRequest(id)} noun="request">
       {request => <RequestForm editing={request} />}
-    </PostDetailLoader>
+    </PostLoader>
   );
 }
 

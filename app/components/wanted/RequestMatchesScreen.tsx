@@ -12,10 +12,10 @@ import {
   OfflineNotice,
   PagedList,
   Screen,
+  SectionHeading,
 } from '../../ui';
-import {SectionHeading} from '../feeds/SectionHeading';
 import {ItemCard} from '../items/ItemCard';
-import {PostDetailLoader} from '../posts/PostDetailLoader';
+import {PostLoader} from '../posts/PostLoader';
 import {OwnRequestSummary} from './OwnRequestSummary';
 import {useMatches, useRequest} from './queries';
 import {SeekerButtons} from './SeekerButtons';
@@ -96,9 +96,9 @@ function RequestMatches({request}: {request: WantedRequest}) {
 
 export function RequestMatchesScreen({route}: ScreenProps<'RequestMatches'>) {
   return (
-    <PostDetailLoader query={useRequest(route.params.id)} noun="request">
+    <PostLoader query={useRequest(route.params.id)} noun="request">
       {request => <RequestMatches request={request} />}
-    </PostDetailLoader>
+    </PostLoader>
   );
 }
 

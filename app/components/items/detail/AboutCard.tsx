@@ -4,7 +4,7 @@ import type {Item} from '../../../../contract/items';
 import {formatTimeLeft} from '../../../format/time';
 import {SPACE} from '../../../styles';
 import {Badge, Card, CATEGORIES, Text} from '../../../ui';
-import {PostedBy} from '../../posts/PostedBy';
+import {PostedBy} from '../../posts/detail/PostedBy';
 import {ItemBadges} from '../ItemBadges';
 import {CONDITION_LABELS, distanceAndAge} from '../labels';
 

@@ -3,8 +3,8 @@ import {StyleSheet} from 'react-native';
 import type {Item} from '../../../../contract/items';
 import {useGoToMap} from '../../../navigation/shortcuts';
 import {Button, Inline, OfflineNotice} from '../../../ui';
+import {MessageButton} from '../../inbox/MessageButton';
 import {useDirections} from '../../places/useDirections';
-import {MessageButton} from '../../posts/MessageButton';
 import {EndingNotice} from './EndingNotice';
 import {OwnerActions} from './OwnerActions';
 

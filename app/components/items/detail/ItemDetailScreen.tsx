@@ -1,6 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
 import type {ScreenProps} from '../../../navigation/routes';
-import {PostDetailLoader} from '../../posts/PostDetailLoader';
+import {PostLoader} from '../../posts/PostLoader';
 import {useWatchPost} from '../../posts/useWatchPost';
 import {itemQuery} from '../queries';
 import {ItemDetailView} from './ItemDetailView';
@@ -10,8 +10,8 @@ export function ItemDetailScreen({route}: ScreenProps<'ItemDetail'>) {
   const query = useQuery({...itemQuery(id), enabled: useWatchPost(id)});
 
   return (
-    <PostDetailLoader query={query} noun="item">
+    <PostLoader query={query} noun="item">
       {item => <ItemDetailView fetched={item} justPosted={justPosted} />}
-    </PostDetailLoader>
+    </PostLoader>
   );
 }

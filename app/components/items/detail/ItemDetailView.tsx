@@ -7,7 +7,7 @@ import {useNow} from '../../../services/useNow';
 import {CATEGORIES, Notice} from '../../../ui';
 import {CommentsCard} from '../../comments/CommentsCard';
 import {useOrigin} from '../../places/useOrigin';
-import {PostDetail} from '../../posts/PostDetail';
+import {PostDetail} from '../../posts/detail/PostDetail';
 import {useSafetyActions} from '../../reports/useSafetyActions';
 import {SeekersCard} from '../../wanted/SeekersCard';
 import {AboutCard} from './AboutCard';

@@ -2,7 +2,7 @@ import type {ItemDetail} from '../../../../contract/items';
 import {snapToGrid} from '../../../../contract/privacyGrid';
 import {dotted} from '../../../format/words';
 import {Text} from '../../../ui';
-import {MapCard} from '../../posts/MapCard';
+import {MapCard} from '../../posts/detail/MapCard';
 import {LOCATION_TYPES} from '../labels';
 
 function howToGetAddress({status, allow_messages}: ItemDetail) {

@@ -7,13 +7,13 @@ import {
 } from '../../../../contract/items';
 import {categorySchema} from '../../../../contract/posts';
 import {CATEGORIES} from '../../../ui';
-import {PhotoField} from '../../photos/PhotoField';
-import {ChoiceField} from '../../posts/ChoiceField';
-import {PosterToggles} from '../../posts/PosterToggles';
-import {PostForm} from '../../posts/PostForm';
-import {PostPlaceField} from '../../posts/PostPlaceField';
-import {TitleFields} from '../../posts/TitleFields';
-import {usePostForm} from '../../posts/usePostForm';
+import {ChoiceField} from '../../posts/form/ChoiceField';
+import {PhotoField} from '../../posts/form/PhotoField';
+import {PosterToggles} from '../../posts/form/PosterToggles';
+import {PostForm} from '../../posts/form/PostForm';
+import {PostPlaceField} from '../../posts/form/PostPlaceField';
+import {TitleFields} from '../../posts/form/TitleFields';
+import {usePostForm} from '../../posts/form/usePostForm';
 import {CONDITION_LABELS} from '../labels';
 import {
   itemFormSchema,

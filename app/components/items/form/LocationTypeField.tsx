@@ -15,7 +15,7 @@ import {
   Text,
   Touchable,
 } from '../../../ui';
-import {FieldAnchor} from '../../posts/FieldAnchor';
+import {FieldAnchor} from '../../posts/form/FieldAnchor';
 import {lifeOf, LOCATION_TYPES} from '../labels';
 import type {ItemValues} from './itemValues';
 

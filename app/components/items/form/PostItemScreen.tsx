@@ -2,7 +2,7 @@ import {useQuery, useQueryClient} from '@tanstack/react-query';
 import type {ItemDetail} from '../../../../contract/items';
 import type {ScreenProps, StackRoutes} from '../../../navigation/routes';
 import {showToast} from '../../../ui';
-import {PostDetailLoader} from '../../posts/PostDetailLoader';
+import {PostLoader} from '../../posts/PostLoader';
 import {itemQuery, myItemsQuery, storeItem} from '../queries';
 import {ItemForm} from './ItemForm';
 import {BLANK_ITEM, valuesBeside, valuesOf} from './itemValues';
@@ -13,7 +13,7 @@ type FilledProps = NonNullable<StackRoutes['PostItem']> & {
 
 function FilledForm({mode, id, onSaved}: FilledProps) {
   return (
-    <PostDetailLoader query={useQuery(itemQuery(id))} noun="item">
+    <PostLoader query={useQuery(itemQuery(id))} noun="item">
       {item => (
         <ItemForm
           initial={mode === 'another' ? valuesBeside(item) : valuesOf(item)}
@@ -22,7 +22,7 @@ function FilledForm({mode, id, onSaved}: FilledProps) {
           onSaved={onSaved}
         />
       )}
-    </PostDetailLoader>
+    </PostLoader>
   );
 }
 

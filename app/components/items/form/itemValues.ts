@@ -2,7 +2,7 @@ import type {z} from 'zod';
 import {newItemSchema, type Item} from '../../../../contract/items';
 import {placeSchema} from '../../../../contract/places';
 import {draftPhotosSchema, fromPosted} from '../../photos/draftPhoto';
-import {chosen} from '../../posts/chosen';
+import {chosen} from '../../posts/form/chosen';
 
 const {category, condition, location_type} = newItemSchema.shape;
 

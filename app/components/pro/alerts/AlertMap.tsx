@@ -3,15 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import type {AlertRule} from '../../../../contract/pro';
 import type {MapHandle} from '../../../services/ports/maps';
 import {useServices} from '../../../services/useServices';
-import {
-  makeStyles,
-  RADIUS,
-  SHADOW,
-  useAppearance,
-  useColors,
-} from '../../../styles';
+import {makeStyles, RADIUS, SHADOW, useAppearance} from '../../../styles';
 import {Icon} from '../../../ui';
-import {regionAround} from '../../map/regions';
+import {MapDisc} from '../../places/MapDisc';
+import {regionAround} from '../../places/regions';
 
 const MARGIN = 1.12;
 
@@ -20,7 +15,6 @@ export function AlertMap({rule}: {rule: AlertRule}) {
   const {maps} = useServices();
   const {lat, lng, radius_km, centre} = rule;
   const radiusM = radius_km * 1000;
-  const colors = useColors();
   const map = useRef<MapHandle>(null);
   const region = useMemo(
     () => regionAround({lat, lng}, radiusM * MARGIN),
@@ -39,12 +33,12 @@ export function AlertMap({rule}: {rule: AlertRule}) {
         appearance={useAppearance()}
         accessibilityLabel="Map of your alert area"
         style={StyleSheet.absoluteFill}>
-        <maps.Circle
+        <MapDisc
           lat={lat}
           lng={lng}
           radiusM={radiusM}
-          fillColor={colors.areaFill}
-          strokeColor={colors.blue}
+          fill="areaFill"
+          stroke="blue"
         />
       </maps.View>
       <View style={styles.centre}>

@@ -11,7 +11,7 @@ import {
   ScrollBody,
   Skeleton,
 } from '../../../ui';
-import {describeFilters} from '../../filters/words';
+import {describeFilters} from '../../filters/labels';
 import {NoOrigin} from '../../places/NoOrigin';
 import {useOrigin} from '../../places/useOrigin';
 import {alertRuleQuery, chosenCategories} from './alertRule';

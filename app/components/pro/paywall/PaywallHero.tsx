@@ -1,7 +1,6 @@
 import {useWindowDimensions, View} from 'react-native';
-import {StreetScene} from '../../../auth/StreetScene';
 import {makeStyles, RADIUS, SHADOW, SPACE} from '../../../styles';
-import {Inline, Logo, Picture, Pin, Text} from '../../../ui';
+import {Inline, Logo, Picture, Pin, StreetScene, Text} from '../../../ui';
 
 const PINS = [
   {name: 'plant', share: 0.62},

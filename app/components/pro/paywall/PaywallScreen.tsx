@@ -13,13 +13,13 @@ import {
   Button,
   IconButton,
   Inline,
+  LegalLinks,
   OfflineNotice,
   Pinned,
   Screen,
   showToast,
+  StatusBarHaze,
 } from '../../../ui';
-import {StatusBarHaze} from '../../posts/StatusBarHaze';
-import {LegalLinks} from '../../profile/LegalLinks';
 import {CheckoutNotice} from './CheckoutNotice';
 import {PaywallHero} from './PaywallHero';
 import {Pitch} from './Pitch';
