@@ -13,7 +13,7 @@ const MOST_DAYS_LONG = 365;
 /** How long an event stays on the list after its end. */
 export const LISTED_AFTER_END_MS = millisecondsInDay;
 
-interface Times {
+export interface EventSpan {
   starts_at: Date | string;
   ends_at: Date | string;
 }
@@ -25,14 +25,14 @@ interface Food {
 }
 
 /** The status of an event that wasn't cancelled. */
-export function statusByClock(times: Times, now: Date): EventStatus {
+export function statusByClock(times: EventSpan, now: Date): EventStatus {
   if (now >= new Date(times.ends_at)) {
     return 'ended';
   }
   return now >= new Date(times.starts_at) ? 'live' : 'upcoming';
 }
 
-function timeFaults(times: Times, now: Date): FieldErrors {
+function timeFaults(times: EventSpan, now: Date): FieldErrors {
   const start = new Date(times.starts_at).getTime();
   const end = new Date(times.ends_at).getTime();
   if (start - now.getTime() > MOST_DAYS_AHEAD * millisecondsInDay) {
@@ -65,6 +65,6 @@ function foodFaults({type, food_kind, food_confirmed}: Food): FieldErrors {
 }
 
 /** What the form and the server both refuse, in a new event or an edited one. */
-export function eventFaults(event: Times & Food, now: Date): FieldErrors {
+export function eventFaults(event: EventSpan & Food, now: Date): FieldErrors {
   return {...timeFaults(event, now), ...foodFaults(event)};
 }

@@ -8,8 +8,8 @@ import {
   type Timestamp,
 } from './fields';
 import {circleQuerySchema, latSchema, lngSchema, type Point} from './geo';
-import {TEXT_LIMITS} from './limits';
 import type {Photo} from './photos';
+import {addressSchema} from './places';
 import type {FeedClientFrame, FeedServerFrame} from './postFeeds';
 import {
   descriptionSchema,
@@ -17,7 +17,6 @@ import {
   titleSchema,
   type Person,
 } from './posts';
-import {typedText} from './text';
 
 export const eventTypeSchema = z.enum(
   ['garage_sale', 'moving_sale', 'clear_out', 'free_food'],
@@ -60,7 +59,7 @@ const eventFields = z.object({
   starts_at: timestampSchema,
   ends_at: timestampSchema,
   time_zone: timeZoneSchema,
-  address: typedText('address', TEXT_LIMITS.address),
+  address: addressSchema,
   lat: latSchema,
   lng: lngSchema,
   anonymous: z.boolean(),

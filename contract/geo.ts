@@ -40,6 +40,8 @@ export const lngSchema = z
   .max(180)
   .overwrite(flushToZero);
 
+export const pointSchema = z.object({lat: latSchema, lng: lngSchema});
+
 export const radiusKmSchema = z
   .number(`The radius must be from ${RADIUS_KM.min} to ${RADIUS_KM.max} km.`)
   .min(RADIUS_KM.min)

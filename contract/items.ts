@@ -1,9 +1,9 @@
 import {z} from 'zod';
 import {changesTo} from './changes';
 import type {Timestamp} from './fields';
-import {latSchema, lngSchema, type Point} from './geo';
-import {TEXT_LIMITS} from './limits';
+import type {Point} from './geo';
 import type {Photo} from './photos';
+import {placeSchema} from './places';
 import {
   categorySchema,
   descriptionSchema,
@@ -12,7 +12,6 @@ import {
   type Category,
   type Person,
 } from './posts';
-import {typedText} from './text';
 
 export const conditionSchema = z.enum(
   ['as_new', 'good', 'worn', 'needs_repair'],
@@ -34,9 +33,7 @@ const itemFields = z.object({
   category: categorySchema,
   condition: conditionSchema,
   location_type: locationTypeSchema,
-  lat: latSchema,
-  lng: lngSchema,
-  address: typedText('address', {...TEXT_LIMITS.address, min: 0}),
+  ...placeSchema.shape,
   anonymous: z.boolean(),
   allow_messages: z.boolean(),
   photo_ids: photoIdsSchema,

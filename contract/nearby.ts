@@ -12,6 +12,7 @@ import {circleQuerySchema, latSchema, lngSchema, radiusKmSchema} from './geo';
 import {conditionSchema, type Item} from './items';
 import {TEXT_LIMITS} from './limits';
 import type {Markers, Placement} from './markers';
+import type {RemovedPost} from './postFeeds';
 import {categorySchema} from './posts';
 import {typedText} from './text';
 
@@ -96,9 +97,6 @@ export interface ItemMove extends Revised {
 
 export type ItemFrame =
   | ({type: 'item.created'; item: Item} & ItemMove)
-  | ({
-      type: 'item.updated';
-      item: Item | {id: string; status: 'removed'};
-    } & ItemMove);
+  | ({type: 'item.updated'; item: Item | RemovedPost} & ItemMove);
 
 export type NearbyServerFrame = ({type: 'subscribed'} & Revised) | ItemFrame;

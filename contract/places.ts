@@ -14,7 +14,7 @@ export const placeSchema = z.object(
 );
 export type Place = z.output<typeof placeSchema>;
 
-const addressSchema = typedText('address', TEXT_LIMITS.address);
+export const addressSchema = typedText('address', TEXT_LIMITS.address);
 
 export const addressedPlaceSchema = placeSchema.extend({
   address: addressSchema,

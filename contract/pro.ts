@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {setOf, type Timestamp} from './fields';
-import {latSchema, lngSchema, radiusKmSchema} from './geo';
+import {pointSchema, radiusKmSchema} from './geo';
 import {TEXT_LIMITS} from './limits';
 import {itemFiltersSchema} from './nearby';
 import {categorySchema} from './posts';
@@ -33,7 +33,7 @@ export interface SavedFilter extends NewSavedFilter {
   id: string;
 }
 
-export const alertPointSchema = z.object({lat: latSchema, lng: lngSchema});
+export const alertPointSchema = pointSchema;
 
 export const alertRuleSchema = alertPointSchema.extend({
   /** What the point follows: the phone, or the profile's home location. */

@@ -2,11 +2,9 @@ import {z} from 'zod';
 import {idSchema, timestampSchema, type Page, type Timestamp} from './fields';
 import {latSchema, lngSchema} from './geo';
 import type {LocationType} from './items';
-import {TEXT_LIMITS} from './limits';
 import type {Message, MessageGist} from './messages';
-import type {Place} from './places';
+import {addressSchema, type Place} from './places';
 import {postTypeSchema, type Person, type PostType} from './posts';
-import {typedText} from './text';
 
 export const newThreadSchema = z.object({
   parent_type: postTypeSchema,
@@ -17,7 +15,7 @@ export type NewThread = z.output<typeof newThreadSchema>;
 /** Without a pin, an item's own is shared. */
 export const addressShareSchema = z
   .object({
-    address: typedText('address', TEXT_LIMITS.address),
+    address: addressSchema,
     lat: latSchema.optional(),
     lng: lngSchema.optional(),
   })

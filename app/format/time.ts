@@ -1,10 +1,8 @@
 import {tz} from '@date-fns/tz';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
-import {format} from 'date-fns/format';
+import type {Instant} from '../../contract/zonedTime';
 import {countOf} from './words';
-
-type Instant = Date | string;
 
 const NEAR_DAYS = new Map([
   [-1, 'Yesterday'],
@@ -29,20 +27,6 @@ export function formatAgo(instant: Instant, now: Date): string {
 /** "40 min", "3 h", "13 days". */
 export function formatTimeLeft(instant: Instant, now: Date): string {
   return formatSpan(Math.max(1, differenceInMinutes(instant, now)), Math.round);
-}
-
-/** Writes a date-fns pattern as the clocks of an IANA zone read. */
-export function formatIn(
-  zone: string,
-  instant: Instant,
-  pattern: string,
-): string {
-  return format(instant, pattern, {in: tz(zone)});
-}
-
-/** "8:00 am". */
-export function formatTime(zone: string, instant: Instant): string {
-  return formatIn(zone, instant, 'h:mm aaa');
 }
 
 /** "Yesterday", "Today" or "Tomorrow", if it is one of them. */

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import type {LocalEvent} from '../../../contract/events';
-import {formatIn} from '../../format/time';
+import {formatIn} from '../../../contract/zonedTime';
 import {useNow} from '../../services/useNow';
 import {makeStyles, RADIUS, SPACE} from '../../styles';
 import {PINNED_GROWTH, Text} from '../../ui';

@@ -1,7 +1,8 @@
 import {sortBy} from 'es-toolkit';
 import {LISTED_AFTER_END_MS} from '../../../contract/eventRules';
 import type {LocalEvent} from '../../../contract/events';
-import {formatIn, nearDayName} from '../../format/time';
+import {formatIn} from '../../../contract/zonedTime';
+import {nearDayName} from '../../format/time';
 import {dayKey, isStillOn, statusAt} from './eventTimes';
 
 interface DayHeading {

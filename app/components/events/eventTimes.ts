@@ -1,7 +1,7 @@
 import {tzOffset} from '@date-fns/tz';
 import {statusByClock} from '../../../contract/eventRules';
 import type {EventStatus, LocalEvent} from '../../../contract/events';
-import {formatIn} from '../../format/time';
+import {formatIn} from '../../../contract/zonedTime';
 
 type EventTimes = Pick<LocalEvent, 'starts_at' | 'ends_at' | 'time_zone'>;
 

@@ -1,6 +1,7 @@
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import type {Timestamp} from '../../../contract/fields';
-import {formatIn, formatTime, nearDayName} from '../../format/time';
+import {formatIn, formatTime} from '../../../contract/zonedTime';
+import {nearDayName} from '../../format/time';
 import {useNow} from '../../services/useNow';
 import {useServices} from '../../services/useServices';
 

@@ -1,6 +1,5 @@
 import {queryOptions} from '@tanstack/react-query';
-import {distanceMetres} from '../../../contract/geo';
-import {placeSchema} from '../../../contract/places';
+import {distanceMetres, pointSchema} from '../../../contract/geo';
 import {formatDistance} from '../../format/distance';
 import type {Fix, LocateResult} from '../../services/ports/locator';
 import {useUserStore} from '../../services/storage/hooks';
@@ -9,7 +8,6 @@ import {useServices} from '../../services/useServices';
 
 export const LAST_SEEN_KEY = 'origin/device';
 export const SEARCHED_KEY = 'origin/searched';
-export const pointSchema = placeSchema.omit({address: true});
 
 /** GPS wanders this far while the phone lies still. */
 export const JITTER_M = 25;

@@ -1,13 +1,12 @@
 import {useQuery} from '@tanstack/react-query';
 import {useCallback, useMemo} from 'react';
-import type {Point} from '../../../contract/geo';
+import {pointSchema, type Point} from '../../../contract/geo';
 import {placeSchema} from '../../../contract/places';
 import {useMe} from '../../auth/me';
 import {useStored} from '../../services/storage/hooks';
 import {showToast} from '../../ui';
 import {
   LAST_SEEN_KEY,
-  pointSchema,
   SEARCHED_KEY,
   useFixQuery,
   WHY_NO_FIX,

@@ -1,7 +1,7 @@
 import {capitalize} from 'es-toolkit';
 import {View} from 'react-native';
 import type {Subscription} from '../../../contract/pro';
-import {formatIn} from '../../format/time';
+import {formatIn} from '../../../contract/zonedTime';
 import {useServices} from '../../services/useServices';
 import {makeStyles, RADIUS, SPACE} from '../../styles';
 import {Badge, Inline, Logo, Text, type BadgeProps} from '../../ui';

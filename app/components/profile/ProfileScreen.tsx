@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {formatIn} from '../../../contract/zonedTime';
 import {useMe} from '../../auth/me';
-import {formatIn} from '../../format/time';
 import {useServices} from '../../services/useServices';
 import {makeStyles, RADIUS, SHADOW, SPACE} from '../../styles';
 import {

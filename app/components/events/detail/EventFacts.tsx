@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {formatHours} from '../../../../contract/eventHours';
 import type {LocalEvent} from '../../../../contract/events';
-import {formatIn, formatTimeLeft, nearDayName} from '../../../format/time';
+import {formatIn} from '../../../../contract/zonedTime';
+import {formatTimeLeft, nearDayName} from '../../../format/time';
 import {dotted} from '../../../format/words';
 import {useNow} from '../../../services/useNow';
 import {useServices} from '../../../services/useServices';
