@@ -1,10 +1,7 @@
 import {freshSpot} from '../support/fixtures';
 import {expect, test} from './support/fixtures';
+import {answer, launchOn, openTab, tap} from './support/screens';
 
-const tap = (scope, name) =>
-  scope.getByRole('button', {name, exact: true}).click();
-const answer = (phone, name) => tap(phone.getByRole('dialog'), name);
-const openProfile = phone => phone.getByRole('tab', {name: 'Profile'}).click();
 const titleBox = phone => phone.getByRole('textbox', {name: 'Title'});
 
 test('a 401 returns to Sign in and keeps the draft, and Sign out leaves nothing', async ({
@@ -28,7 +25,7 @@ test('a 401 returns to Sign in and keeps the draft, and Sign out leaves nothing'
   await expect(titleBox(phone)).toHaveValue('Half-written lamp');
 
   await tap(phone, 'Close');
-  await openProfile(phone);
+  await openTab(phone, 'Profile');
   await tap(phone, 'Sign out');
   await answer(phone, 'Sign out');
   await expect.poll(phone.stored).toMatchObject({token: null, photoCount: 0});
@@ -50,7 +47,7 @@ test('Profile counts what was rehomed, changes the name and photo, and deletes t
     await user.post(`/items/${id}/taken`);
   }
   const phone = await openPhone({user, at});
-  await openProfile(phone);
+  await openTab(phone, 'Profile');
   await expect(phone.getByText('2 things rehomed')).toBeVisible();
   await expect(
     phone.getByText('About 10.5 kg kept out of landfill (estimate)'),
@@ -99,7 +96,7 @@ test('a finder reports an item, blocks its giver and undoes the block', async ({
   const phone = await openPhone({
     user,
     at,
-    launch: {target: {type: 'item', id}},
+    launch: launchOn('item', {id}),
   });
 
   await tap(phone, 'More');
@@ -112,12 +109,12 @@ test('a finder reports an item, blocks its giver and undoes the block', async ({
   await answer(phone, 'Block');
   await expect(phone.getByText('Nothing nearby yet')).toBeVisible();
 
-  await openProfile(phone);
+  await openTab(phone, 'Profile');
   await tap(phone, 'Blocked people');
   await tap(phone, 'Unblock Gus');
   await expect(phone.getByText('Nobody is blocked')).toBeVisible();
   await tap(phone, 'Back');
-  await phone.getByRole('tab', {name: 'Map'}).click();
+  await openTab(phone, 'Map');
   await expect(
     phone.getByRole('button', {name: /Cheap watches/}),
   ).toBeVisible();

@@ -1,6 +1,6 @@
 import {freshSpot, offset} from '../support/fixtures';
 import {expect, test} from './support/fixtures';
-import {button, shown, tap} from './support/reading';
+import {button, launchOn, openTab, pick, shown, tap} from './support/screens';
 
 /** From the top of the screen down: the list recycles its rows in any order. */
 function expectCards(phone, ...texts) {
@@ -25,7 +25,7 @@ test('Acceptance check 7: Event to calendar', async ({
   const host = await neighbourhood.signUp('Isla');
   const user = await neighbourhood.signUp('Maya');
   const phone = await openPhone({user, at, permissions: {calendar: 'denied'}});
-  await phone.getByRole('tab', {name: 'Events'}).click();
+  await openTab(phone, 'Events');
   await expect(shown(phone, 'No events nearby yet')).toBeVisible();
 
   const event = await host.postEvent({
@@ -83,9 +83,9 @@ test('Acceptance check 8: Event validation', async ({
   const user = await neighbourhood.signUp('Maya');
   const ownEvents = async () => (await user.get('/me/events')).events;
   const phone = await openPhone({user, at: town});
-  await phone.getByRole('tab', {name: 'Events'}).click();
+  await openTab(phone, 'Events');
   await tap(phone, 'Create event');
-  await phone.getByRole('radio', {name: 'Garage sale'}).click();
+  await pick(phone, 'Garage sale');
   await phone.getByRole('textbox', {name: 'Title'}).fill('Spare plums');
 
   await phone.getByLabel('End time').fill('07:00');
@@ -96,8 +96,8 @@ test('Acceptance check 8: Event validation', async ({
   await phone.expectAccessible();
 
   await phone.getByLabel('End time').fill('11:30');
-  await phone.getByRole('radio', {name: 'Free food'}).click();
-  await phone.getByRole('radio', {name: 'Garden produce'}).click();
+  await pick(phone, 'Free food');
+  await pick(phone, 'Garden produce');
   await tap(phone, 'Post event');
   await expect(phone.getByRole('alert')).toHaveText(/Confirm that it’s only/);
   expect(await ownEvents()).toEqual([]);
@@ -144,16 +144,16 @@ test('The list and the map follow the filter and the clock', async ({
     await phone.syncClock();
   }
 
-  await phone.getByRole('tab', {name: 'Events'}).click();
-  await phone.getByRole('radio', {name: 'Moving'}).click();
+  await openTab(phone, 'Events');
+  await pick(phone, 'Moving');
   await expectCards(phone, 'All must go');
-  await phone.getByRole('radio', {name: 'Map view'}).click();
+  await pick(phone, 'Map view');
   await tap(phone, 'All must go');
   await expectCards(phone, 'All must go');
   await expect(button(phone, 'Big sale')).toHaveCount(0);
 
-  await phone.getByRole('radio', {name: 'List view'}).click();
-  await phone.getByRole('radio', {name: 'All'}).click();
+  await pick(phone, 'List view');
+  await pick(phone, 'All');
   await expectCards(phone, 'Garage saleBig sale', 'All must go');
   await passHours(1.1);
   await expectCards(phone, 'On nowBig sale', 'All must go');
@@ -179,7 +179,7 @@ test('A Sydney sale as daylight saving starts keeps its time on a phone in Perth
     const at = freshSpot();
     const host = await signUp('Isla');
     const {id} = await host.postEvent(at);
-    const launch = {target: {type: 'event', id}};
+    const launch = launchOn('event', {id});
 
     const sydney = await openPhone({user: host, at, launch});
     await tap(sydney, 'Edit');
@@ -192,7 +192,7 @@ test('A Sydney sale as daylight saving starts keeps its time on a phone in Perth
 
     const timeZone = 'Australia/Perth';
     const perth = await openPhone({user: await signUp('Maya'), at, timeZone});
-    await perth.getByRole('tab', {name: 'Events'}).click();
+    await openTab(perth, 'Events');
     await expect(shown(perth, '8:00 am – 1:00 pm · Sydney time')).toBeVisible();
     await perth.setAirplaneMode(true);
     await tap(perth, /^Add to calendar/);

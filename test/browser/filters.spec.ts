@@ -1,9 +1,6 @@
 import {freshSpot, offset} from '../support/fixtures';
 import {expect, test} from './support/fixtures';
-
-const control = (scope, role, name) =>
-  scope.getByRole(role, {name, exact: true});
-const button = (scope, name) => control(scope, 'button', name);
+import {button, control, openTab, pick, tap} from './support/screens';
 
 /** Books 600 m away, a worn fern 800 m away, and a chair 3 km away. */
 async function stockStreets(neighbourhood, at) {
@@ -29,19 +26,19 @@ test('Acceptance check 9: Pro lock', async ({neighbourhood, openPhone}) => {
   const maya = await neighbourhood.signUp('Maya');
   const phone = await openPhone({user: maya, at});
 
-  await button(phone, 'All categories').click();
+  await tap(phone, 'All categories');
   await expect(button(phone, 'Show 3 items')).toBeVisible();
-  await control(phone, 'radio', 'Plants').click();
+  await pick(phone, 'Plants');
   await expect(phone.getByRole('dialog')).toHaveCount(0);
 
-  await button(phone, 'Filters').click();
+  await tap(phone, 'Filters');
   await expect(control(phone, 'radio', 'Plants')).toBeChecked();
   await expect(button(phone, /needs Pro$/)).toHaveCount(9);
-  await control(phone, 'radio', 'Books').click();
+  await pick(phone, 'Books');
   await expect(button(phone, 'Show 1 item')).toBeVisible();
   await phone.expectAccessible();
 
-  await button(phone, '1 km, needs Pro').click();
+  await tap(phone, '1 km, needs Pro');
   await expect(control(phone, 'radio', /^Monthly.*\$3\.99/)).toBeVisible();
   await expect(
     control(phone, 'radio', /^Yearly.*\$29\.99.*Save 37%/),
@@ -50,14 +47,14 @@ test('Acceptance check 9: Pro lock', async ({neighbourhood, openPhone}) => {
   await phone.expectAccessible();
 
   await test.step('subscribing leads back to the sheet, unlocked', async () => {
-    await button(phone, 'Subscribe').click();
+    await tap(phone, 'Subscribe');
     await phone.choose('Confirm purchase');
-    await control(phone, 'radio', '1 km').click();
+    await pick(phone, '1 km');
     await control(phone, 'checkbox', 'Plants').click();
     await expect(button(phone, 'Show 2 items')).toBeVisible();
     await control(phone, 'checkbox', 'Good').click();
-    await control(phone, 'radio', 'Last hour').click();
-    await button(phone, 'Show 1 item').click();
+    await pick(phone, 'Last hour');
+    await tap(phone, 'Show 1 item');
     expect(await maya.get('/me/subscription')).toMatchObject({plan: 'yearly'});
   });
 
@@ -88,29 +85,29 @@ test('filters are saved, renamed, applied, remembered, locked by a lapse, and de
   await maya.post('/dev/pro', {expires_in_seconds: 3600});
   const phone = await openPhone({user: maya, at});
   async function openSavedFilters() {
-    await control(phone, 'tab', 'Profile').click();
-    await button(phone, /^Saved filters/).click();
+    await openTab(phone, 'Profile');
+    await tap(phone, /^Saved filters/);
   }
 
-  await button(phone, 'Filters').click();
-  await control(phone, 'radio', '2 km').click();
-  await button(phone, 'Save filter').click();
-  await button(phone, 'Save').click();
+  await tap(phone, 'Filters');
+  await pick(phone, '2 km');
+  await tap(phone, 'Save filter');
+  await tap(phone, 'Save');
   await expect(
     phone.getByText('Saved as “All categories within 2 km”'),
   ).toBeVisible();
-  await button(phone, 'Reset').click();
-  await button(phone, 'Show 3 items').click();
+  await tap(phone, 'Reset');
+  await tap(phone, 'Show 3 items');
 
   await openSavedFilters();
-  await button(phone, /^More for/).click();
-  await button(phone, 'Rename').click();
+  await tap(phone, /^More for/);
+  await tap(phone, 'Rename');
   await control(phone, 'textbox', 'Name').fill(' ');
-  await button(phone, 'Save').click();
+  await tap(phone, 'Save');
   await expect(phone.getByText('Add a name.')).toBeVisible();
   await control(phone, 'textbox', 'Name').fill('A short walk');
-  await button(phone, 'Save').click();
-  await button(phone, /^A short walk/).click();
+  await tap(phone, 'Save');
+  await tap(phone, /^A short walk/);
   await expect(button(phone, '2 km')).toBeVisible();
   await phone.restart();
   await expect(button(phone, '2 km')).toBeVisible();
@@ -126,19 +123,19 @@ test('filters are saved, renamed, applied, remembered, locked by a lapse, and de
     await expect(phone.getByText(/part of Kerbfind Pro|Retry/)).toHaveCount(0);
   });
 
-  await control(phone, 'tab', 'Profile').click();
-  await button(phone, /^Kerbfind Pro.*Ended/).click();
+  await openTab(phone, 'Profile');
+  await tap(phone, /^Kerbfind Pro.*Ended/);
   await expect(phone.getByText(/^Pro ended on/)).toBeVisible();
   await expect(control(phone, 'link', /^Manage subscription/)).toBeVisible();
-  await button(phone, /^Saved filters/).click();
+  await tap(phone, /^Saved filters/);
   await expect(phone.getByText('Your filters are kept')).toBeVisible();
   await phone.expectAccessible();
-  await button(phone, /^A short walk/).click();
+  await tap(phone, /^A short walk/);
   await expect(button(phone, 'Subscribe')).toBeVisible();
-  await button(phone, 'Close').click();
-  await button(phone, /^More for/).click();
-  await button(phone, 'Delete').click();
-  await button(phone, 'Delete filter').click();
+  await tap(phone, 'Close');
+  await tap(phone, /^More for/);
+  await tap(phone, 'Delete');
+  await tap(phone, 'Delete filter');
   await expect(phone.getByText('No saved filters yet')).toBeVisible();
 });
 
@@ -151,12 +148,12 @@ test('a lapse that the phone’s clock hasn’t reached shows no error', async (
   const maya = await neighbourhood.signUp('Maya');
   await maya.post('/dev/pro', {expires_in_seconds: 3600});
   const phone = await openPhone({user: maya, at});
-  await button(phone, '5 km').click();
+  await tap(phone, '5 km');
   await expect(control(phone, 'radio', '1 km')).toBeVisible();
 
   await phone.route('**/dev/clock', route => route.abort());
   await neighbourhood.passHours(1);
-  await control(phone, 'radio', '1 km').click();
+  await pick(phone, '1 km');
 
   await expect(button(phone, '1 km, needs Pro')).toBeVisible();
   await expect(button(phone, 'Show 3 items')).toBeVisible();

@@ -3,7 +3,7 @@ import {addDays, differenceInMinutes, format} from 'date-fns';
 import {ask} from '../support/conversations';
 import {freshSpot} from '../support/fixtures';
 import {expect, test} from './support/fixtures';
-import {button, shown, tap} from './support/reading';
+import {button, launchOn, shown, tap} from './support/screens';
 
 const address = '18 Quillet St, Wrenmoor';
 
@@ -21,7 +21,7 @@ test('a giver and two askers go from Reserve through a no-show to taken', async 
     location_type: 'home',
     address: '18 Quillet St',
   });
-  const launch = {target: {type: 'item', id: bike.id}};
+  const launch = launchOn('item', bike);
   const [giver, first, second] = await Promise.all(
     [maya, tom, leo].map(user => openPhone({user, at, launch})),
   );

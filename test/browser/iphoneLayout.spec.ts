@@ -1,7 +1,9 @@
-import {addHours} from 'date-fns';
 import {build} from 'esbuild';
+import {ask} from '../support/conversations';
+import {postEvent} from '../support/eventFixtures';
 import {freshSpot, offset} from '../support/fixtures';
 import {expect, test} from './support/fixtures';
+import {openTab, pick, tap} from './support/screens';
 
 // An iPhone lays screens out with Yoga, whose flexbox isn't quite the browser's.
 const {outputFiles} = await build({
@@ -15,9 +17,6 @@ const {outputFiles} = await build({
 async function startTour(phone) {
   await phone.addScriptTag({content: outputFiles[0].text});
 
-  const tap = (name, role = 'button') =>
-    phone.getByRole(role, {name}).first().click();
-
   async function check(landmark) {
     await phone.getByText(landmark).filter({visible: true}).first().waitFor();
     await expect
@@ -26,7 +25,7 @@ async function startTour(phone) {
       .toEqual([]);
   }
 
-  return {tap, check};
+  return check;
 }
 
 test('Yoga’s layout is told apart from the browser’s', async ({page}) => {
@@ -51,7 +50,7 @@ test('the screens lay out on an iPhone as they do in the browser', async ({
   const at = freshSpot();
   const maya = await neighbourhood.signUp('Maya');
   const tom = await neighbourhood.signUp('Tom');
-  const now = neighbourhood.server.clock.now();
+
   const sofa = await maya.postItem({
     ...at,
     title: 'Blue sofa',
@@ -63,62 +62,53 @@ test('the screens lay out on an iPhone as they do in the browser', async ({
     title: 'Desk lamp',
     category: 'homewares',
   });
-  await tom.post('/events', {
+  await postEvent(tom, {
     ...at,
-    type: 'garage_sale',
     title: 'Everything must go',
     address: '1 Quillet St',
-    starts_at: addHours(now, 24),
-    ends_at: addHours(now, 28),
-    time_zone: 'Australia/Sydney',
   });
-  const thread = await tom.post('/threads', {
-    parent_type: 'item',
-    parent_id: sofa.id,
-  });
-  await tom.post(`/threads/${thread.id}/messages`, {
-    body: 'Could I collect it tomorrow morning, at about ten?',
-  });
+  await ask(tom, sofa, 'Could I collect it tomorrow morning, at about ten?');
 
-  const {tap, check} = await startTour(await openPhone({user: maya, at}));
+  const phone = await openPhone({user: maya, at});
+  const check = await startTour(phone);
 
   await check('All categories');
-  await tap('List view', 'radio');
+  await pick(phone, 'List view');
   await check('Nearest');
-  await tap('Filters');
+  await tap(phone, 'Filters');
   await check('Recency');
-  await tap('1 km');
+  await tap(phone, /1 km/);
   await check('Yearly');
-  await tap('Close');
-  await tap(/^Show \d/);
+  await tap(phone, 'Close');
+  await tap(phone, /^Show \d/);
 
-  await tap('Timber dining chair');
+  await tap(phone, /Timber dining chair/);
   await check('Directions');
-  await tap('Back');
-  await tap('Post an item');
+  await tap(phone, 'Back');
+  await tap(phone, 'Post an item');
   await check('Where is it?');
-  await tap('Close');
+  await tap(phone, 'Close');
 
-  await tap('Events', 'tab');
+  await openTab(phone, 'Events');
   await check('Everything must go');
-  await tap('Everything must go');
+  await tap(phone, /Everything must go.*Quillet St/);
   await check('Hosted by');
-  await tap('Back');
-  await tap('Create event');
+  await tap(phone, 'Back');
+  await tap(phone, 'Create event');
   await check('What’s on?');
-  await tap('Close');
+  await tap(phone, 'Close');
 
-  await tap('Looking For', 'tab');
+  await openTab(phone, 'Looking For');
   await check('Desk lamp');
 
-  await tap('Messages', 'tab');
+  await openTab(phone, 'Messages');
   await check('Could I collect');
-  await tap('Could I collect');
+  await tap(phone, /Could I collect/);
   await check('Mark taken');
-  await tap('Back');
+  await tap(phone, 'Back');
 
-  await tap('Profile', 'tab');
+  await openTab(phone, 'Profile');
   await check('Your impact');
-  await tap('My posts');
+  await tap(phone, /My posts/);
   await check('Extend');
 });

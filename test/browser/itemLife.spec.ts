@@ -1,8 +1,16 @@
 import {snapToGrid} from '../../contract/privacyGrid';
+import {ask} from '../support/conversations';
 import {freshSpot} from '../support/fixtures';
 import {expect, test} from './support/fixtures';
-import {answer, launchOn} from './support/itemScreens';
-import {button, shown} from './support/reading';
+import {
+  answer,
+  button,
+  launchOn,
+  openTab,
+  pick,
+  shown,
+  tap,
+} from './support/screens';
 
 async function posted({signUp}, fields?) {
   const at = freshSpot();
@@ -43,17 +51,17 @@ test('Acceptance check 5: Gone reports', async ({neighbourhood, openPhone}) => {
   const {at, maya, tom, item, path} = await posted(neighbourhood);
   const [giver, finder] = await Promise.all([
     openPhone({user: maya, at}),
-    openPhone({user: tom, at, launch: launchOn(item)}),
+    openPhone({user: tom, at, launch: launchOn('item', item)}),
   ]);
   await expect(pinOf(giver, item)).toBeVisible();
-  await button(finder, 'Still there').click();
+  await tap(finder, 'Still there');
   await expect(shown(finder, 'Still there just now')).toBeVisible();
 
   for (const name of ['Leo', 'Isla']) {
     await (await neighbourhood.signUp(name)).post(`${path}/gone`);
   }
   await expect(shown(finder, '2 people say it’s gone')).toBeVisible();
-  await button(finder, 'Gone').click();
+  await tap(finder, 'Gone');
   await expect(button(finder, 'See what else is nearby')).toBeVisible();
 
   await expect(pinOf(giver, item)).toBeHidden();
@@ -69,15 +77,15 @@ test('Acceptance check 6: Expiry', async ({neighbourhood, openPhone}) => {
   await phone.syncClock();
   await expect(pinOf(phone, item)).toBeHidden();
 
-  await phone.getByRole('tab', {name: 'Profile'}).click();
+  await openTab(phone, 'Profile');
   await phone.getByRole('button', {name: 'My posts'}).click();
   await expect(phone.getByRole('group', {name: item.title})).toContainText(
     'Expired',
   );
   await phone.expectAccessible();
 
-  await button(phone, 'Post again').click();
-  await button(phone, 'Post it free').click();
+  await tap(phone, 'Post again');
+  await tap(phone, 'Post it free');
   await expect(shown(phone, 'Ends in 3 days')).toBeVisible();
   expect((await maya.get('/me/items')).items).toMatchObject([
     {status: 'active', title: item.title, photos: [{}, {}]},
@@ -93,17 +101,21 @@ test('a giver edits, extends and rehomes an item, and is asked before anything i
     location_type: 'home',
     anonymous: true,
   });
-  const phone = await openPhone({user: maya, at, launch: launchOn(item)});
+  const phone = await openPhone({
+    user: maya,
+    at,
+    launch: launchOn('item', item),
+  });
 
-  await button(phone, 'Edit').click();
-  await button(phone, 'Photo 2, uploaded').click();
+  await tap(phone, 'Edit');
+  await tap(phone, 'Photo 2, uploaded');
   await answer(phone, 'Make it the cover');
-  await phone.getByRole('radio', {name: 'On the kerb'}).click();
+  await pick(phone, 'On the kerb');
   await expect(shown(phone, /Everyone will see the exact spot/)).toBeVisible();
   await answer(phone, 'Show the exact spot');
   await phone.getByRole('switch', {name: 'Post anonymously'}).click();
   await answer(phone, 'Stay anonymous');
-  await button(phone, 'Save changes').click();
+  await tap(phone, 'Save changes');
   await expect(shown(phone, 'Ends in 3 days')).toBeVisible();
   expect(await tom.get(path)).toMatchObject({
     ...at,
@@ -116,7 +128,7 @@ test('a giver edits, extends and rehomes an item, and is asked before anything i
   await expect(
     phone.getByRole('textbox', {name: 'Add a comment'}),
   ).toBeVisible();
-  await button(phone, 'Back').click();
+  await tap(phone, 'Back');
 
   await neighbourhood.passHours(67);
   const extend = phone.getByRole('button', {name: /^Extend/});
@@ -125,13 +137,13 @@ test('a giver edits, extends and rehomes an item, and is asked before anything i
   await expect(shown(phone, 'Ends in 3 days')).toBeVisible();
   await expect(extend).toHaveCount(0);
 
-  await button(phone, 'Mark taken').click();
+  await tap(phone, 'Mark taken');
   await answer(phone, 'Yes, it’s taken');
   await expect(shown(phone, 'One less thing in landfill')).toBeVisible();
   await answer(phone, 'Done');
   expect((await tom.get(path)).status).toBe('taken');
 
-  await button(phone, 'Delete').click();
+  await tap(phone, 'Delete');
   await answer(phone, 'Delete item');
   await expect(shown(phone, 'Item deleted')).toBeVisible();
   expect((await tom.send('GET', path)).status).toBe(404);
@@ -150,7 +162,7 @@ test('a finder opens a link, and has the home’s address only once it is shared
     launch: {url: `kerbfind://item/${item.id}`},
   });
   async function expectDirectionsTo({lat, lng}) {
-    await button(phone, 'Directions').click();
+    await tap(phone, 'Directions');
     await expect
       .poll(async () => decodeURIComponent((await phone.openedUrls()).at(-1)))
       .toContain(`${lat},${lng}`);
@@ -161,13 +173,13 @@ test('a finder opens a link, and has the home’s address only once it is shared
   await expect(
     phone.getByRole('button', {name: 'Showing 2 of 2'}),
   ).toBeVisible();
-  await button(phone, 'Enlarge photo 2').click();
+  await tap(phone, 'Enlarge photo 2');
   await expect(
     phone.getByRole('dialog').getByRole('button', {name: 'Showing 2 of 2'}),
   ).toBeVisible();
   await answer(phone, 'Close');
 
-  await button(phone, 'Share').click();
+  await tap(phone, 'Share');
   await expect.poll(phone.shares).toEqual([
     {
       title: item.title,
@@ -176,11 +188,7 @@ test('a finder opens a link, and has the home’s address only once it is shared
   ]);
   await phone.choose('Cancel');
 
-  const thread = await tom.post('/threads', {
-    parent_type: 'item',
-    parent_id: item.id,
-  });
-  await tom.post(`/threads/${thread.id}/messages`, {body: 'May I have it?'});
+  const thread = await ask(tom, item, 'May I have it?');
   await maya.post(`/threads/${thread.id}/share-address`, {
     address: '18 Quillet St',
   });

@@ -1,6 +1,7 @@
 import {addressCsv, loadPlaces} from '../support/addresses';
 import {freshSpot, offset} from '../support/fixtures';
 import {expect, test} from './support/fixtures';
+import {answer, button, openTab, tap} from './support/screens';
 
 test('with location denied, a suburb and then a home stand in, until it is allowed', async ({
   neighbourhood,
@@ -24,51 +25,50 @@ test('with location denied, a suburb and then a home stand in, until it is allow
     at: here,
     permissions: {location: 'unasked'},
   });
-  const button = name => phone.getByRole('button', {name});
 
   await phone.choose('Don’t allow');
   await expect(phone.getByText('Where shall we look?')).toBeVisible();
   await phone.expectAccessible();
-  await button('Search for a suburb').click();
+  await tap(phone, 'Search for a suburb');
   await phone.getByRole('searchbox', {name: 'Suburb'}).fill('transide');
-  await button('Tarnside').click();
-  await expect(button('Lamp in Tarnside')).toBeVisible();
+  await tap(phone, /^Tarnside/);
+  await expect(button(phone, 'Lamp in Tarnside')).toBeVisible();
   await expect(
     phone.getByText(
       'Location is off for Kerbfind. Showing what’s near Tarnside.',
     ),
   ).toBeVisible();
 
-  await phone.getByRole('tab', {name: 'Profile'}).click();
-  await button('Home location').click();
+  await openTab(phone, 'Profile');
+  await tap(phone, /^Home location/);
   await phone.getByRole('searchbox', {name: 'an address'}).fill('18 zinn');
-  await button('18 Zinnia St').click();
-  await button('Save home location').click();
-  await expect(button(/Home location.*Yarrowby/)).toBeVisible();
+  await tap(phone, /^18 Zinnia St/);
+  await tap(phone, 'Save home location');
+  await expect(button(phone, /Home location.*Yarrowby/)).toBeVisible();
   expect(await maya.get('/me')).toMatchObject({
     home_lat: home.lat,
     home_lng: home.lng,
   });
 
   await phone.restart();
-  await expect(button('Rug near home')).toBeVisible();
+  await expect(button(phone, 'Rug near home')).toBeVisible();
   await expect(phone.getByText('Showing what’s near your home.')).toBeVisible();
-  await button('Open Settings').click();
+  await tap(phone, 'Open Settings');
   await expect.poll(phone.openedUrls).toEqual(['app-settings:']);
 
   await phone.setPermission('location', 'granted');
-  await expect(button('Fern right here')).toBeVisible();
+  await expect(button(phone, 'Fern right here')).toBeVisible();
   await expect(phone.getByText('Location is off')).toHaveCount(0);
 
   await phone.moveTo(null);
   await phone.restart();
   await expect(phone.getByText('near where you last were')).toBeVisible();
-  await expect(button('Fern right here')).toBeVisible();
+  await expect(button(phone, 'Fern right here')).toBeVisible();
 
-  await phone.getByRole('tab', {name: 'Profile'}).click();
-  await button('Home location').click();
-  await button('Remove').click();
-  await phone.getByRole('dialog').getByRole('button', {name: 'Remove'}).click();
+  await openTab(phone, 'Profile');
+  await tap(phone, /^Home location/);
+  await tap(phone, 'Remove');
+  await answer(phone, 'Remove');
   await expect(phone.getByText('Home location removed')).toBeVisible();
   expect(await maya.get('/me')).toMatchObject({home_lat: null, home_lng: null});
 });

@@ -1,6 +1,6 @@
 import {freshSpot, offset} from '../support/fixtures';
 import {expect, test} from './support/fixtures';
-import {button, shown, tap} from './support/reading';
+import {button, openTab, shown, tap} from './support/screens';
 
 test('Acceptance check 12: Looking For reply', async ({
   neighbourhood,
@@ -12,11 +12,11 @@ test('Acceptance check 12: Looking For reply', async ({
     openPhone({user: await neighbourhood.signUp('Priya'), at}),
     openPhone({user: tom, at: offset(at, 900)}),
   ]);
-  await giver.getByRole('tab', {name: 'Looking For'}).click();
+  await openTab(giver, 'Looking For');
   await expect(shown(giver, 'No neighbours are asking yet')).toBeVisible();
 
   await test.step('a request reaches an open board', async () => {
-    await seeker.getByRole('tab', {name: 'Looking For'}).click();
+    await openTab(seeker, 'Looking For');
     await tap(seeker, 'Ask');
     await seeker.getByRole('textbox', {name: 'Title'}).fill('Small study desk');
     await seeker
@@ -29,7 +29,7 @@ test('Acceptance check 12: Looking For reply', async ({
   });
 
   await test.step('the reply arrives live in Messages', async () => {
-    await seeker.getByRole('tab', {name: 'Messages'}).click();
+    await openTab(seeker, 'Messages');
     await tap(giver, /I have one/);
     await giver
       .getByRole('textbox', {name: /Message/})
@@ -40,7 +40,7 @@ test('Acceptance check 12: Looking For reply', async ({
   });
 
   await test.step('a matching item shows on both sides', async () => {
-    await seeker.getByRole('tab', {name: 'Looking For'}).click();
+    await openTab(seeker, 'Looking For');
     const {id} = await tom.postItem({...offset(at, 900), title: 'Pine desk'});
     await giver.openLink(`kerbfind://item/${id}`);
     await expect(shown(giver, '1 neighbour is looking for this')).toBeVisible();

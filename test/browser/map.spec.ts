@@ -3,8 +3,8 @@ import {freshSpot, offset} from '../support/fixtures';
 import {travel} from '../support/globe';
 import {insertItems} from '../support/itemRows';
 import {expect, test} from './support/fixtures';
-import {addPhotos, describeItem, startPosting} from './support/itemScreens';
-import {button, shown} from './support/reading';
+import {addPhotos, describeItem, startPosting} from './support/itemForm';
+import {button, pick, shown, tap} from './support/screens';
 
 const markersOn = phone =>
   phone.getByRole('group', {name: 'Map of free things'}).getByRole('button');
@@ -19,10 +19,10 @@ async function panNorth(phone) {
 
 test('Acceptance check 1: New account', async ({openPhone}) => {
   const phone = await openPhone({at: freshSpot()});
-  await button(phone, 'Continue with Apple').click();
+  await tap(phone, 'Continue with Apple');
   await phone.choose('New neighbour');
   await phone.getByLabel('Display name').fill('Noor');
-  await button(phone, 'Continue').click();
+  await tap(phone, 'Continue');
 
   await expect(shown(phone, 'Nothing nearby yet')).toBeVisible();
   await expect(phone.getByRole('img', {name: 'You are here'})).toBeVisible();
@@ -45,10 +45,10 @@ test('Acceptance check 2: Posting an item', async ({
   await startPosting(giver);
   await addPhotos(giver, 2);
   await describeItem(giver, 'Wicker basket');
-  await button(giver, 'Post it free').click();
+  await tap(giver, 'Post it free');
   await expect(button(finder, 'Wicker basket')).toBeVisible({timeout: 5000});
 
-  await button(finder, '1 new nearby').click();
+  await tap(finder, '1 new nearby');
   await expect(cardsOn(finder)).toContainText('3 km · posted just now');
   await cardsOn(finder).click();
   await expect(shown(finder, 'Posted by Maya')).toBeVisible();
@@ -66,8 +66,8 @@ test('finds things by pin, spot, list and keyword, and keeps them offline', asyn
   }
   const phone = await openPhone({user: await neighbourhood.signUp('Leo'), at});
 
-  await button(phone, 'Garden fork and 1 more').click();
-  await button(phone, 'Next on this spot').click();
+  await tap(phone, 'Garden fork and 1 more');
+  await tap(phone, 'Next on this spot');
   await expect(shown(phone, '2 of 2')).toBeVisible();
   await expect(cardsOn(phone).last()).toBeInViewport({ratio: 0.9});
   await expect(cardsOn(phone).last()).toContainText(
@@ -75,9 +75,9 @@ test('finds things by pin, spot, list and keyword, and keeps them offline', asyn
   );
   await phone.expectAccessible();
 
-  await phone.getByRole('radio', {name: 'List view'}).click();
+  await pick(phone, 'List view');
   await expect(cardsOn(phone)).toContainText(['café', 'Garden', 'Garden']);
-  await phone.getByRole('radio', {name: 'Newest'}).click();
+  await pick(phone, 'Newest');
   await expect(cardsOn(phone)).toContainText(['fork', 'hose', 'café']);
   await phone.expectAccessible();
   await phone.getByRole('searchbox').fill('kid’s cafe');
@@ -85,7 +85,7 @@ test('finds things by pin, spot, list and keyword, and keeps them offline', asyn
   await maya.postItem({...at, title: 'Not a match'});
   await maya.postItem({...offset(at, 3000), title: 'Kids cafe chairs'});
   await expect(shown(phone, '2 free things')).toBeVisible();
-  await button(phone, 'Clear search').click();
+  await tap(phone, 'Clear search');
   await expect
     .poll(async () => JSON.stringify(await phone.stored()))
     .toContain('total\\":5');
@@ -94,7 +94,7 @@ test('finds things by pin, spot, list and keyword, and keeps them offline', asyn
   await phone.moveTo(offset(at, 150));
   await phone.restart();
   await expect(shown(phone, /You’re offline/)).toBeVisible();
-  await button(phone, "Kid's café table").click();
+  await tap(phone, "Kid's café table");
   await expect(cardsOn(phone)).toContainText('50 m');
 
   await maya.postItem({...offset(at, 150, 250), title: 'Posted meanwhile'});
@@ -119,11 +119,11 @@ test('searches another area, returns, and recovers from a failure', async ({
   );
   await panNorth(phone);
   await panNorth(phone);
-  await button(phone, 'Search this area').click();
+  await tap(phone, 'Search this area');
   await expect(shown(phone, error.message)).toBeVisible();
   await phone.unroute('**/items/map?*');
-  await button(phone, 'Retry').click();
-  await button(phone, 'Far wardrobe').click();
+  await tap(phone, 'Retry');
+  await tap(phone, 'Far wardrobe');
   await expect(cardsOn(phone)).toContainText('8 km');
 
   await phone.setInFront(false);
@@ -133,7 +133,7 @@ test('searches another area, returns, and recovers from a failure', async ({
   await maya.postItem({...offset(at, 8000), title: 'Far mirror'});
   await expect(button(phone, 'Far mirror and 1 more')).toBeVisible();
 
-  await button(phone, 'Show my location').click();
+  await tap(phone, 'Show my location');
   await expect(shown(phone, 'Nothing nearby yet')).toBeVisible();
 });
 
@@ -150,7 +150,7 @@ test('measures from the middle of the map when location is denied', async ({
     permissions: {location: 'denied'},
   });
 
-  await button(phone, 'Desk lamp').click();
+  await tap(phone, 'Desk lamp');
   await expect(cardsOn(phone)).toContainText('2 km');
   await panNorth(phone);
   await expect(cardsOn(phone)).toContainText(/\d0 m/);
@@ -172,7 +172,7 @@ test('opens on photo pins in a crowded city, and draws them before the network a
   await expect(button(phone, 'Thing 1')).toBeVisible();
   expect(await markersOn(phone).count()).toBeLessThanOrEqual(MOST_MARKERS);
 
-  await phone.getByRole('radio', {name: 'List view'}).click();
+  await pick(phone, 'List view');
   await expect(shown(phone, '2,000 free things')).toBeVisible();
   await expect(async () => {
     await phone.mouse.move(200, 500);

@@ -2,8 +2,8 @@ import sql from 'sql-template-tag';
 import {ask, messagesIn, say} from '../support/conversations';
 import {freshSpot} from '../support/fixtures';
 import {expect, test} from './support/fixtures';
-import {addPhotos, describeItem, startPosting} from './support/itemScreens';
-import {button, shown, tap} from './support/reading';
+import {addPhotos, describeItem, startPosting} from './support/itemForm';
+import {button, launchOn, shown, tap} from './support/screens';
 
 async function scene({signUp}, fields = {}) {
   const at = freshSpot();
@@ -32,7 +32,7 @@ test('Acceptance check 4: Messaging off', async ({
   const finder = await openPhone({
     user: tom,
     at,
-    launch: {target: {type: 'item', id}},
+    launch: launchOn('item', {id}),
   });
   await tap(finder, 'Ask “Is it still there?”');
   await expect(button(finder, 'Message')).toHaveCount(0);
@@ -66,7 +66,7 @@ test('nothing typed is lost or sent twice, offline, on failure or across a resta
 }) => {
   const {at, maya, tom, item} = await scene(neighbourhood);
   const thread = await ask(tom, item);
-  const launch = {target: {type: 'thread', id: thread.id}};
+  const launch = launchOn('thread', thread);
   const phone = await openPhone({
     user: tom,
     at,
@@ -151,7 +151,7 @@ test('a long thread keeps its end in view as the keyboard takes room, and pages 
   for (let line = 1; line <= 35; line++) {
     await say(tom, thread, `Line ${line}`);
   }
-  const launch = {target: {type: 'thread', id: thread.id}};
+  const launch = launchOn('thread', thread);
   const phone = await openPhone({user: maya, at, launch, size: 'small'});
   await expect(shown(phone, 'Line 35')).toBeInViewport();
 

@@ -1,14 +1,8 @@
 import {EventEmitter, once} from 'node:events';
 import {freshSpot} from '../support/fixtures';
 import {expect, test} from './support/fixtures';
-import {
-  addPhotos,
-  answer,
-  describeItem,
-  launchOn,
-  startPosting,
-} from './support/itemScreens';
-import {button, shown} from './support/reading';
+import {addPhotos, describeItem, startPosting} from './support/itemForm';
+import {answer, button, launchOn, pick, shown, tap} from './support/screens';
 
 const itemsOf = async user => (await user.get('/me/items')).items;
 
@@ -28,7 +22,7 @@ test('Acceptance check 3: Anonymous posting', async ({
   await startPosting(phone);
 
   await phone.getByLabel('Title').fill('   ');
-  await button(phone, 'Post it free').click();
+  await tap(phone, 'Post it free');
   await expect(phone.getByRole('alert')).toContainText([
     'Add at least one photo.',
     'Add a title.',
@@ -56,7 +50,7 @@ test('Acceptance check 3: Anonymous posting', async ({
   const finder = await openPhone({
     user: await neighbourhood.signUp('Tom'),
     at,
-    launch: launchOn(items[0]),
+    launch: launchOn('item', items[0]),
   });
   await expect(shown(finder, 'Posted by Anonymous')).toBeVisible();
   await expect(shown(finder, 'Approximate area')).toBeVisible();
@@ -64,7 +58,7 @@ test('Acceptance check 3: Anonymous posting', async ({
   await expect(finder.locator(`img[src*="${avatar.id}"]`)).toHaveCount(0);
   await finder.expectAccessible();
 
-  await button(phone, 'Post another').click();
+  await tap(phone, 'Post another');
   await expect(phone.getByLabel('Title')).toHaveValue('');
   await expect(phone.getByRole('radio', {name: 'From my home'})).toBeChecked();
   await expect(
@@ -74,7 +68,7 @@ test('Acceptance check 3: Anonymous posting', async ({
   await phone.getByLabel('Title').fill('Floor lamp');
   await phone.restart();
   await startPosting(phone);
-  await button(phone, 'Start over').click();
+  await tap(phone, 'Start over');
   await answer(phone, 'Discard draft');
   await expect(phone.getByLabel('Title')).toHaveValue('');
   await expect(phone.getByRole('radio', {checked: true})).toHaveCount(0);
@@ -106,7 +100,7 @@ test('Acceptance check 11: Offline', async ({neighbourhood, openPhone}) => {
   await phone.restart();
   await startPosting(phone);
   await expect(phone.getByLabel('Title')).toHaveValue('Enamel teapot');
-  await button(phone, 'Post it free').click();
+  await tap(phone, 'Post it free');
   await expect(shown(phone, 'It’s on the map.')).toBeVisible();
 
   expect(await itemsOf(maya)).toMatchObject([
@@ -139,8 +133,8 @@ test('an upload that fails twice, and an answer that is lost, post once though t
   await startPosting(phone);
   await addPhotos(phone, 1);
   await describeItem(phone, 'Enamel teapot');
-  await button(phone, 'Post it free').click();
-  await button(phone, 'Close').click();
+  await tap(phone, 'Post it free');
+  await tap(phone, 'Close');
   await expect(phone.getByLabel('Title')).toBeHidden();
   await startPosting(phone);
   await expect(shown(phone, /It’s on its way/)).toBeVisible();
@@ -162,12 +156,12 @@ test('with photo access denied, the form links to Settings and posts without pho
     permissions: {photos: 'denied'},
   });
   await startPosting(phone);
-  await button(phone, 'Take a photo').click();
-  await button(phone, 'Open Settings').click();
+  await tap(phone, 'Take a photo');
+  await tap(phone, 'Open Settings');
   await expect.poll(phone.openedUrls).toEqual(['app-settings:']);
 
   await describeItem(phone, 'Enamel teapot');
-  await button(phone, 'Post it free').click();
+  await tap(phone, 'Post it free');
   await expect(shown(phone, 'It’s on the map.')).toBeVisible();
   expect(await itemsOf(maya)).toMatchObject([{photos: []}]);
 });
@@ -187,7 +181,7 @@ test('after three retries the draft is kept, and a later change becomes an edit 
   await startPosting(phone);
   await addPhotos(phone, 1);
   await describeItem(phone, 'Enamel teapot');
-  await button(phone, 'Post it free').click();
+  await tap(phone, 'Post it free');
   await shown(phone, /can’t be reached.*Your draft is kept/).waitFor();
   expect(tries).toBe(4);
   const [unseen] = await itemsOf(maya);
@@ -195,8 +189,8 @@ test('after three retries the draft is kept, and a later change becomes an edit 
   await phone.unroute('**/items');
   await phone.restart();
   await startPosting(phone);
-  await phone.getByRole('radio', {name: 'From my home'}).click();
-  await button(phone, 'Post it free').click();
+  await pick(phone, 'From my home');
+  await tap(phone, 'Post it free');
   await expect(shown(phone, 'Neighbours see only this area')).toBeVisible();
   expect(await itemsOf(maya)).toMatchObject([
     {id: unseen.id, location_type: 'home', photos: unseen.photos},

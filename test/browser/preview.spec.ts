@@ -1,7 +1,9 @@
+import {ask, say} from '../support/conversations';
 import {freshSpot} from '../support/fixtures';
 import {expectAccessible} from './support/accessibility';
 import {collectComplaints} from './support/complaints';
 import {expect, test} from './support/fixtures';
+import {openTab} from './support/screens';
 
 test.use({viewport: {width: 1440, height: 900}});
 
@@ -14,12 +16,7 @@ test('the preview shows two phones, each with controls of its own', async ({
   const maya = await neighbourhood.signUp('Maya', {subject: 'maya'});
   const tom = await neighbourhood.signUp('Tom', {subject: 'tom'});
   const item = await maya.postItem(freshSpot());
-  const thread = await tom.post('/threads', {
-    parent_type: 'item',
-    parent_id: item.id,
-  });
-  const write = (user, body) =>
-    user.post(`/threads/${thread.id}/messages`, {body});
+  const thread = await ask(tom, item);
   const first = page.getByTitle('First phone').contentFrame();
   const second = page.getByTitle('Second phone').contentFrame();
 
@@ -31,7 +28,7 @@ test('the preview shows two phones, each with controls of its own', async ({
   await registered;
 
   await test.step('a push is a banner that opens its screen', async () => {
-    await write(tom, 'Is it still there?');
+    await say(tom, thread, 'Is it still there?');
     await first
       .getByRole('button', {name: /^Kerbfind .*Is it still there/})
       .click();
@@ -41,8 +38,8 @@ test('the preview shows two phones, each with controls of its own', async ({
   await test.step('airplane mode cuts off one phone and not the other', async () => {
     await page.getByRole('switch', {name: 'Airplane mode'}).check();
     await page.getByRole('switch', {name: 'Second phone'}).click();
-    await second.getByRole('tab', {name: 'Messages'}).click();
-    await write(tom, 'I’m on my way');
+    await openTab(second, 'Messages');
+    await say(tom, thread, 'I’m on my way');
     await expect(second.getByText('I’m on my way')).toBeVisible();
     await expect(first.getByText('I’m on my way')).toHaveCount(0);
 

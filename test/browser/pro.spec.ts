@@ -4,13 +4,10 @@ import {
 } from '../../contract/products';
 import {freshSpot, offset} from '../support/fixtures';
 import {expect, test} from './support/fixtures';
-
-const tap = (phone, name) =>
-  phone.getByRole('button', {name, exact: true}).click();
-const sees = (phone, text) => expect(phone.getByText(text)).toBeVisible();
+import {openTab, pick, tap} from './support/screens';
 
 async function openFromProfile(phone, row) {
-  await phone.getByRole('tab', {name: 'Profile'}).click();
+  await openTab(phone, 'Profile');
   await phone.getByRole('button', {name: row}).click();
 }
 
@@ -30,18 +27,16 @@ test('Acceptance check 10: Pro alerts', async ({neighbourhood, openPhone}) => {
   await openFromProfile(phone, 'Alert settings');
   await phone.getByRole('switch', {checked: false}).click();
   await phone.choose('Allow');
-  await phone.getByRole('radio', {name: '10 km'}).click();
+  await pick(phone, '10 km');
   await phone.getByRole('checkbox', {name: 'Books'}).click();
-  await phone.getByRole('radio', {name: '2 km'}).click();
-  await expect
-    .poll(rule)
-    .toEqual({
-      ...at,
-      centre: 'current',
-      radius_km: 2,
-      categories: ['books'],
-      enabled: true,
-    });
+  await pick(phone, '2 km');
+  await expect.poll(rule).toEqual({
+    ...at,
+    centre: 'current',
+    radius_km: 2,
+    categories: ['books'],
+    enabled: true,
+  });
   await phone.expectAccessible();
 
   await tom.postItem({
@@ -66,14 +61,16 @@ test('Acceptance check 10: Pro alerts', async ({neighbourhood, openPhone}) => {
   await test.step('a change that isn’t saved is undone, and says so', async () => {
     await phone.route('**/me/alert-rule', route => route.abort());
     await phone.getByRole('checkbox', {name: 'Plants'}).click();
-    await sees(phone, 'Kerbfind can’t be reached');
+    await expect(phone.getByText('Kerbfind can’t be reached')).toBeVisible();
     await expect(
       phone.getByRole('checkbox', {name: 'Plants'}),
     ).not.toBeChecked();
   });
 
   await phone.setPermission('notifications', 'denied');
-  await sees(phone, 'Alerts are off, because notifications are turned off');
+  await expect(
+    phone.getByText('Alerts are off, because notifications are turned off'),
+  ).toBeVisible();
   await expect(phone.getByRole('switch')).not.toBeChecked();
   await tap(phone, 'Settings');
   await expect.poll(phone.openedUrls).toEqual(['app-settings:']);
@@ -87,27 +84,27 @@ test('the paywall explains each way that a purchase can stall', async ({
   const phone = await openPhone({user, at: freshSpot(), storeReachable: false});
 
   await openFromProfile(phone, 'Kerbfind Pro');
-  await sees(phone, 'The App Store can’t be reached');
+  await expect(phone.getByText('The App Store can’t be reached')).toBeVisible();
   await expect(phone.getByRole('button', {name: 'Subscribe'})).toBeDisabled();
   await phone.setStoreReachable(true);
   await tap(phone, 'Retry');
 
   await tap(phone, 'Restore purchases');
-  await sees(phone, 'Nothing to restore');
+  await expect(phone.getByText('Nothing to restore')).toBeVisible();
 
-  await phone.getByRole('radio', {name: 'Monthly'}).click();
+  await pick(phone, 'Monthly');
   await tap(phone, 'Subscribe');
   await phone.choose('Cancel');
-  await sees(phone, 'You haven’t been charged');
+  await expect(phone.getByText('You haven’t been charged')).toBeVisible();
 
   await tap(phone, 'Subscribe');
   await phone.choose('Ask to Buy');
-  await sees(phone, 'waiting for approval');
+  await expect(phone.getByText('waiting for approval')).toBeVisible();
   await phone.approvePurchase();
 
   await tap(phone, /^Kerbfind Pro.*Active/);
-  await sees(phone, 'Monthly plan');
-  await sees(phone, /Renews on \d+ \w+ \d{4}/);
+  await expect(phone.getByText('Monthly plan')).toBeVisible();
+  await expect(phone.getByText(/Renews on \d+ \w+ \d{4}/)).toBeVisible();
   await phone.expectAccessible();
   await phone.getByRole('link', {name: 'Manage subscription'}).click();
   await expect.poll(phone.openedUrls).toEqual([MANAGE_SUBSCRIPTION_URL]);
@@ -127,7 +124,7 @@ test('a purchase made while the server is unreachable survives a restart', async
   await phone.route('**/me/subscription', route => route.abort());
   await tap(phone, 'Subscribe');
   await phone.choose('Confirm purchase');
-  await sees(phone, 'Your purchase is safe');
+  await expect(phone.getByText('Your purchase is safe')).toBeVisible();
   await phone.setAirplaneMode(true);
   await phone.restart();
   expect(await hasPro()).toBe(false);
@@ -147,7 +144,7 @@ test('Restore purchases finds a subscription bought on another phone', async ({
   const phone = await openPhone({user: maya, at: freshSpot()});
   await openFromProfile(phone, 'Alert settings');
   await tap(phone, 'See plans');
-  await sees(phone, 'Save 37%');
+  await expect(phone.getByText('Save 37%')).toBeVisible();
 
   await maya.post('/dev/store/purchase', {product_id: PRO_PRODUCT_IDS.yearly});
   await tap(phone, 'Restore purchases');
