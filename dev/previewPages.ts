@@ -19,7 +19,9 @@ function previewRoutes(serve: RequestHandler): Route[] {
       response.removeHeader('Content-Security-Policy');
       return new Promise<void>((resolve, reject) => {
         response.once('close', () => resolve());
-        serve(request, response, error => reject(error ?? notFound('page')));
+        serve(request, response, (error?: unknown) =>
+          reject(error ?? notFound('page')),
+        );
       });
     }),
   ];

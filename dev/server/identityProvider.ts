@@ -36,11 +36,13 @@ export async function startIdentityProvider(settings: Settings, clock: Clock) {
   const server = express()
     .use(express.urlencoded())
     .get('/auth/keys', (_request, response) => response.json({keys}))
-    .post('/auth/token', ({body}, response) =>
-      response.json({refresh_token: `refresh-${grantSchema.parse(body).code}`}),
+    .post('/auth/token', (request, response) =>
+      response.json({
+        refresh_token: `refresh-${grantSchema.parse(request.body).code}`,
+      }),
     )
-    .post('/auth/revoke', ({body}, response) => {
-      revokedTokens.push(revocationSchema.parse(body).token);
+    .post('/auth/revoke', (request, response) => {
+      revokedTokens.push(revocationSchema.parse(request.body).token);
       response.end();
     })
     .listen(0, '127.0.0.1');

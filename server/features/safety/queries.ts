@@ -57,7 +57,7 @@ function selectBlocks(source: Sql) {
   return sql`
     select block.id, block.post_id, block.created_at, display_name, avatar_photo_id,
       (select title from posts where posts.id = post_id and not withdrawn) as post_title
-    from ${source} block join users on users.id = blocked_id`;
+    from ${source} block left join users on users.id = blocked_id and not users.hidden`;
 }
 
 export function saveBlock(

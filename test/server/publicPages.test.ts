@@ -88,3 +88,12 @@ it('tells iOS that the app opens the share pages', async () => {
     {appIDs: ['DEVTEAM123.app.kerbfind'], components: [{'/': '/share/*'}]},
   ]);
 });
+
+it.each(['/terms', '/privacy', '/contact'])(
+  'names the operator on %s',
+  async path => {
+    expect((await visit(path)).html).toContain(
+      'Kerbfind is run by Kerbfind (development).',
+    );
+  },
+);
