@@ -1,7 +1,8 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {ProfileSetupScreen} from '../components/profile/ProfileSetupScreen';
 import {Navigation} from '../navigation/Navigation';
-import {PushEffects} from '../notifications/PushEffects';
+import {usePushRegistration} from '../notifications/registration';
+import {useShowPushes} from '../notifications/useShowPushes';
 import {LiveProvider} from '../providers/LiveProvider';
 import {UserStorage} from '../providers/UserStorage';
 import {useLiveFrame} from '../services/live/hooks';
@@ -12,9 +13,12 @@ import {meQuery} from './me';
 import {dropSession} from './sessionActions';
 import {Splash} from './Splash';
 
-function FollowMe() {
+/** These go on during Profile setup too. */
+function SessionEffects() {
   const queryClient = useQueryClient();
   useLiveFrame('me.updated', () => queryClient.invalidateQueries(meQuery));
+  usePushRegistration();
+  useShowPushes();
   return null;
 }
 
@@ -33,8 +37,7 @@ export function SignedInApp({token}: {token: string}) {
     <CurrentMe me={me}>
       <LiveProvider token={token} onSessionEnded={() => dispatch(dropSession)}>
         <UserStorage key={me.id} userId={me.id}>
-          <FollowMe />
-          <PushEffects />
+          <SessionEffects />
           {me.display_name ? <Navigation /> : <ProfileSetupScreen />}
         </UserStorage>
       </LiveProvider>

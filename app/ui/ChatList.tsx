@@ -6,6 +6,7 @@ import {
 import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 import {useEffect, useRef} from 'react';
 import {StyleSheet, type LayoutChangeEvent} from 'react-native';
+import {loadMore} from '../services/api/paging';
 import {SPACE} from '../styles';
 import {Button} from './Button';
 
@@ -40,8 +41,7 @@ export function ChatList<Row>({query, rows, ownLastKey, ...list}: Props<Row>) {
     lastHeight.current = layout.height;
   }
 
-  const loadEarlier = () =>
-    query.hasNextPage && query.fetchNextPage({cancelRefetch: false});
+  const loadEarlier = () => loadMore(query);
 
   return (
     <FlashList

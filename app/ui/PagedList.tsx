@@ -7,6 +7,7 @@ import {
 import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 import {useRef, useState, type ReactNode} from 'react';
 import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
+import {loadMore} from '../services/api/paging';
 import {SPACE, useColors} from '../styles';
 import {Button} from './Button';
 import {QueryFallback} from './QueryFallback';
@@ -81,9 +82,7 @@ export function PagedList<Row>({query, rows, empty, ...list}: Props<Row>) {
       maintainVisibleContentPosition={{disabled: true}}
       refreshing={pulled && !query.isPaused}
       onRefresh={refresh}
-      onEndReached={() =>
-        query.hasNextPage && query.fetchNextPage({cancelRefetch: false})
-      }
+      onEndReached={() => loadMore(query)}
       {...list}
     />
   );

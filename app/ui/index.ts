@@ -35,6 +35,7 @@ export {PagedList} from './PagedList';
 export {Picture, type PictureName} from './Picture';
 export {Pin, pinFrame} from './Pin';
 export {QueryFallback} from './QueryFallback';
+export {RingedThumbnail} from './RingedThumbnail';
 export {RowGroup, RowRule} from './RowGroup';
 export {Screen} from './Screen';
 export {ScrollBody} from './ScrollBody';

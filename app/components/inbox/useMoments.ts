@@ -28,8 +28,6 @@ export function useMoments(): Moments {
   return {
     full: instant => `${dayOf(instant)} ${formatTime(zone, instant)}`,
     brief: instant =>
-      dayOf(instant) === dayOf(now.toISOString())
-        ? formatTime(zone, instant)
-        : dayOf(instant),
+      dayOf(instant) === 'Today' ? formatTime(zone, instant) : dayOf(instant),
   };
 }

@@ -4,7 +4,14 @@ import type {Item} from '../../../contract/items';
 import {ESTIMATED_KG} from '../../../contract/reuse';
 import {createCell, useCell} from '../../services/cell';
 import {makeStyles, RADIUS, SPACE} from '../../styles';
-import {Button, Picture, Sheet, Text, Thumbnail, CATEGORIES} from '../../ui';
+import {
+  Button,
+  CATEGORIES,
+  Picture,
+  RingedThumbnail,
+  Sheet,
+  Text,
+} from '../../ui';
 
 /** The item that was just marked taken, on whichever screen. */
 export const justRehomed = createCell<Item | null>(null);
@@ -23,14 +30,13 @@ function Thanks({item}: {item: Item}) {
       <View style={styles.panel}>
         <View style={styles.pictures}>
           <Picture name="globe" size={120} />
-          <View style={styles.photo}>
-            <Thumbnail
-              url={item.photos[0]?.thumb_url}
-              icon={CATEGORIES[item.category].icon}
-              size={52}
-              round
-            />
-          </View>
+          <RingedThumbnail
+            url={item.photos[0]?.thumb_url}
+            icon={CATEGORIES[item.category].icon}
+            size={52}
+
+            style={styles.photo}
+          />
         </View>
         <Text variant="title" color="green" centred>
           One less thing in landfill
@@ -62,7 +68,5 @@ const useStyles = makeStyles(colors => ({
     right: -SPACE.lg,
     bottom: -SPACE.xs,
     padding: 3,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.surface,
   },
 }));

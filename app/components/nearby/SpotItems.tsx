@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Point} from '../../../contract/geo';
 import type {Item} from '../../../contract/items';
 import type {ItemSearch} from '../../../contract/nearby';
+import {loadMore} from '../../services/api/paging';
 import {SPACE} from '../../styles';
 import {Card, Inline, Text, Thumbnail} from '../../ui';
 import {SpotPager} from '../map/SpotPager';
@@ -64,9 +65,7 @@ export function SpotItems({spot, search, from, known}: Props) {
           <NearbyCard item={post} from={from} variant="map" />
         )
       }
-      onEndReached={() =>
-        query.hasNextPage && query.fetchNextPage({cancelRefetch: false})
-      }
+      onEndReached={() => loadMore(query)}
     />
   );
 }

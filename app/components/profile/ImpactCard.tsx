@@ -7,8 +7,8 @@ import {
   Icon,
   Inline,
   Picture,
+  RingedThumbnail,
   Text,
-  Thumbnail,
   useLargeText,
 } from '../../ui';
 
@@ -25,14 +25,14 @@ function Rehomed({impact}: {impact: Impact}) {
       </Text>
       <Inline gap={0} style={styles.things}>
         {impact.latest_rehomed.map(({id, category, thumb_url}) => (
-          <View key={id} style={styles.thing}>
-            <Thumbnail
-              url={thumb_url}
-              icon={CATEGORIES[category].icon}
-              size={28}
-              round
-            />
-          </View>
+          <RingedThumbnail
+            key={id}
+            url={thumb_url}
+            icon={CATEGORIES[category].icon}
+            size={28}
+
+            style={styles.thing}
+          />
         ))}
       </Inline>
     </>
@@ -77,10 +77,5 @@ const useStyles = makeStyles(colors => ({
   },
   words: {flex: 1, gap: 3},
   things: {marginTop: SPACE.xs},
-  thing: {
-    marginRight: -5,
-    padding: 2,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.surface,
-  },
+  thing: {marginRight: -5},
 }));

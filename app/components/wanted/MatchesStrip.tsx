@@ -1,8 +1,7 @@
-import {View} from 'react-native';
 import type {WantedRequest} from '../../../contract/requests';
 import {countLoaded} from '../../format/words';
 import {makeStyles, RADIUS, SPACE} from '../../styles';
-import {CATEGORIES, Icon, Inline, Text, Thumbnail} from '../../ui';
+import {CATEGORIES, Icon, Inline, RingedThumbnail, Text} from '../../ui';
 import {useMatches} from './queries';
 
 const MOST_PHOTOS = 3;
@@ -16,14 +15,14 @@ export function MatchesStrip({request}: {request: WantedRequest}) {
     <Inline style={styles.strip}>
       <Inline gap={0} style={styles.photos}>
         {items.slice(0, MOST_PHOTOS).map(item => (
-          <View key={item.id} style={styles.ring}>
-            <Thumbnail
-              round
-              size={30}
-              url={item.photos[0]?.thumb_url}
-              icon={CATEGORIES[item.category].icon}
-            />
-          </View>
+          <RingedThumbnail
+            key={item.id}
+
+            size={30}
+            url={item.photos[0]?.thumb_url}
+            icon={CATEGORIES[item.category].icon}
+            style={styles.photo}
+          />
         ))}
       </Inline>
       <Text variant="label" color="green" style={styles.count}>
@@ -42,11 +41,6 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.greenTint,
   },
   photos: {paddingLeft: OVERLAP},
-  ring: {
-    marginLeft: -OVERLAP,
-    padding: 2,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.surface,
-  },
+  photo: {marginLeft: -OVERLAP},
   count: {flex: 1},
 }));

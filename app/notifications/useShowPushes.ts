@@ -1,11 +1,11 @@
 import {useEffect} from 'react';
 import {isOnScreen} from '../navigation/targets';
 import {useServices} from '../services/useServices';
-import {usePushRegistration} from './registration';
 
-export function PushEffects() {
+/** Shows the pushes that arrive while the app is open, but none for the thread on screen. */
+export function useShowPushes(): void {
   const {push} = useServices();
-  usePushRegistration();
+
   useEffect(
     () =>
       push.onMessage(message => {
@@ -15,5 +15,4 @@ export function PushEffects() {
       }),
     [push],
   );
-  return null;
 }
