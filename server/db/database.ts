@@ -115,12 +115,14 @@ export function createDatabase(pool: pg.Pool): Database {
 export function createPool(
   connectionString: string,
   log: Logger,
-  overrides?: pg.PoolConfig,
+  {statement_timeout = 15_000, ...overrides}: pg.PoolConfig = {},
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: 5000,
-    statement_timeout: 15_000,
+    statement_timeout,
+    // A link that has gone silent can't carry PostgreSQL's own time-out.
+    query_timeout: Number(statement_timeout) * 1.1,
     keepAlive: true,
     // Compiling a plan takes longer than any of our queries does.
     options: '-c jit=off',
