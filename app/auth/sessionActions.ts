@@ -5,7 +5,7 @@ import {hasCode} from '../services/api/errors';
 import {QUERY_CACHE_KEY} from '../services/storage/queryCache';
 import {UserStore} from '../services/storage/UserStore';
 import type {Thunk} from '../store';
-import {sessionEnded, sessionStarted} from '../store/session';
+import {leavingChanged, sessionEnded, sessionStarted} from '../store/session';
 import {showToast} from '../ui';
 import {meQuery} from './me';
 
@@ -49,8 +49,11 @@ const forgetSession: Thunk = async (
 
 /** For when the server has ended the session. Drafts stay, for when the same user signs in again. */
 export const dropSession: Thunk = async (dispatch, getState) => {
-  if (getState().session.token) {
-    showToast('You’ve been signed out. Sign in again to carry on.', 'error');
+  const {token, leaving} = getState().session;
+  if (token) {
+    if (!leaving) {
+      showToast('You’ve been signed out. Sign in again to carry on.', 'error');
+    }
     await dispatch(forgetSession);
   }
 };
@@ -62,7 +65,9 @@ function leave(
   farewell: 'signOut' | 'revoke',
 ): Thunk {
   return async (dispatch, _getState, {services}) => {
-    await tellServer();
+    // The socket can hear of the end before the answer comes.
+    dispatch(leavingChanged(true));
+    await tellServer().finally(() => dispatch(leavingChanged(false)));
     await dispatch(forgetSession);
     await Promise.allSettled([
       UserStore.eraseAll(services.storage),

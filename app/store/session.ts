@@ -6,6 +6,8 @@ interface Session {
   token: string | null;
   /** The name that Apple or Google gave, for Profile setup. */
   suggestedName?: string | null;
+  /** The user has asked to end it, so its end is no surprise. */
+  leaving?: boolean;
 }
 
 const initialState: Session = {known: false, token: null};
@@ -18,8 +20,12 @@ export const sessionSlice = createSlice({
       _state,
       {payload}: PayloadAction<Omit<Session, 'known'>>,
     ) => ({known: true, ...payload}),
+    leavingChanged(state, {payload}: PayloadAction<boolean>) {
+      state.leaving = payload;
+    },
     sessionEnded: () => ({known: true, token: null}),
   },
 });
 
-export const {sessionStarted, sessionEnded} = sessionSlice.actions;
+export const {sessionStarted, leavingChanged, sessionEnded} =
+  sessionSlice.actions;

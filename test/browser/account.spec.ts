@@ -78,7 +78,18 @@ test('Profile counts what was rehomed, changes the name and photo, and deletes t
   await expect(phone.getByRole('dialog')).toContainText(
     'cancel it in the App Store',
   );
+  // The answer is held back, so that the socket is first to say that the session has ended.
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  await phone.route('**/me', async route => {
+    const response = await route.fetch();
+    await released;
+    await route.fulfill({response});
+  });
   await answer(phone, 'Delete for good');
+  await expect(phone.getByText('Continue with Apple')).toBeVisible();
+  expect(await phone.getByText('You’ve been signed out').count()).toBe(0);
+  release();
   await expect(phone.getByText('Continue with Apple')).toBeVisible();
   expect((await user.send('GET', '/me')).status).toBe(401);
 });
