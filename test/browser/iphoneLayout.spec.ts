@@ -1,6 +1,5 @@
 import {build} from 'esbuild';
 import {ask} from '../support/conversations';
-import {postEvent} from '../support/eventFixtures';
 import {freshSpot, offset} from '../support/fixtures';
 import {expect, test} from './support/fixtures';
 import {openTab, pick, tap} from './support/screens';
@@ -62,7 +61,7 @@ test('the screens lay out on an iPhone as they do in the browser', async ({
     title: 'Desk lamp',
     category: 'homewares',
   });
-  await postEvent(tom, {
+  await tom.postEvent({
     ...at,
     title: 'Everything must go',
     address: '1 Quillet St',
