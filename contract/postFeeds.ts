@@ -16,7 +16,7 @@ export const feedCircleSchema = z.object({
   lng: lngSchema,
   radius: radiusKmSchema,
 });
-export type FeedCircle = z.output<typeof feedCircleSchema>;
+type FeedCircle = z.output<typeof feedCircleSchema>;
 
 /** All that is said of a post once it is deleted or hidden. */
 export interface RemovedPost {

@@ -33,9 +33,7 @@ export interface SavedFilter extends NewSavedFilter {
   id: string;
 }
 
-export const alertPointSchema = pointSchema;
-
-export const alertRuleSchema = alertPointSchema.extend({
+export const alertRuleSchema = pointSchema.extend({
   /** What the point follows: the phone, or the profile's home location. */
   centre: z
     .enum(['current', 'home'], 'The centre is current or home.')

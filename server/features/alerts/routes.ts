@@ -1,4 +1,5 @@
-import {alertPointSchema, alertRuleSchema} from '../../../contract/pro';
+import {pointSchema} from '../../../contract/geo';
+import {alertRuleSchema} from '../../../contract/pro';
 import {route} from '../../http/route';
 import {parse} from '../../parse';
 import {findRule} from './queries';
@@ -10,6 +11,6 @@ export const routes = [
     setRule(call, parse(alertRuleSchema, body)),
   ),
   route('put', '/me/alert-rule/current-location', (call, {body}) =>
-    followPhone(call, parse(alertPointSchema, body)),
+    followPhone(call, parse(pointSchema, body)),
   ),
 ];
