@@ -1,6 +1,7 @@
 import {useCallback, useRef, type ComponentRef, type ReactNode} from 'react';
 import {FormProvider, type FieldValues} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {SPACE} from '../../../styles';
 import {Header, Screen, ScrollBody} from '../../../ui';
 import {DraftNotice} from './DraftNotice';
@@ -23,10 +24,11 @@ export function PostForm<Values extends FieldValues, Output>({
   children,
 }: Props<Values, Output>) {
   const {form, restored, startOver, ...progress} = post;
+  const animated = !useReducedMotion();
   const body = useRef<ComponentRef<typeof ScrollBody>>(null);
   const scrollTo = useCallback(
-    (top: number) => body.current?.scrollTo({y: top - SPACE.lg}),
-    [],
+    (top: number) => body.current?.scrollTo({y: top - SPACE.lg, animated}),
+    [animated],
   );
 
   return (
