@@ -15,6 +15,14 @@ create table photos (
 );
 
 create index on photos (parent_id, position);
-create index on photos (owner_id, created_at);
+create index on photos (owner_id);
 create index on photos (storage_path);
 create index photos_unattached on photos (created_at) where parent_id is null;
+
+-- The last day's uploads, which count towards the limit even once deleted.
+create table uploads (
+  user_id uuid not null references users on delete cascade,
+  created_at timestamptz not null
+);
+
+create index on uploads (user_id, created_at);

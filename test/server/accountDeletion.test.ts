@@ -124,7 +124,10 @@ it('clears their pin from open maps, and frees what was held for them', async ()
     update => update.item.status === 'removed',
   );
   expect(frame.item.id).toBe(item.id);
-  expect((await other.get(`/items/${lamp.id}`)).reserved).toBe(false);
+  expect(await other.get(`/items/${lamp.id}`)).toMatchObject({
+    reserved: false,
+    gone_reports: 0,
+  });
 });
 
 it('ends their token and socket, and starts afresh at the next sign-in', async () => {

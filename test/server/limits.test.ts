@@ -29,12 +29,12 @@ it('closes a socket that sends a frame over 4 KB', async () => {
   expect(await live.closed).toBe(MESSAGE_TOO_BIG);
 });
 
-it('takes 200 photos a day from a user, however they race', async () => {
+it('takes 200 photos a day from a user, deleted or not, however they race', async () => {
   const maya = await signUp('Maya');
   await db.run(sql`
-    insert into photos (id, owner_id, storage_path, width, height, created_at)
-    select id, ${maya.id}, id, 1, 1, now()
-    from (select gen_random_uuid() as id from generate_series(1, 198)) ids`);
+    insert into uploads select ${maya.id}, now() from generate_series(1, 197)`);
+  await maya.patch('/me', {avatar_photo_id: (await maya.uploadPhoto()).id});
+  await maya.patch('/me', {avatar_photo_id: null});
   const jpeg = await plainImage().jpeg().toBuffer();
   const statuses = await statusesOf(4, () =>
     maya.send('POST', '/photos', photoForm(jpeg)),

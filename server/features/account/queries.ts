@@ -35,5 +35,9 @@ export async function deleteUser(db: Database, id: string) {
   await db.run(sql`
     with gone as (delete from comments where parent_id in (${theirPosts}) returning id)
     delete from reports where target_id in (${theirPosts} union all table gone)`);
+  await db.run(sql`
+    update items set gone_reports = gone_reports - 1
+    where gone_reports > 0
+      and id in (select item_id from gone_reports where reporter_id = ${id})`);
   await db.run(sql`delete from users where id = ${id}`);
 }

@@ -1,3 +1,4 @@
+import {subHours} from 'date-fns/subHours';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Call} from '../../context';
 import type {Database} from '../../db/database';
@@ -22,11 +23,8 @@ export function photosOf(parentId: Sql): Sql {
     from photos where photos.parent_id = ${parentId})`;
 }
 
-/** Copies share their original's files, and are no upload. */
 export function uploadsOf(userId: string): Sql {
-  return sql`
-    select created_at from photos
-    where owner_id = ${userId} and storage_path = id::text`;
+  return sql`select created_at from uploads where user_id = ${userId}`;
 }
 
 export async function insertPhoto(
@@ -34,6 +32,9 @@ export async function insertPhoto(
   {id, width, height}: PhotoRow,
 ) {
   await db.run(sql`
+    with counted as (insert into uploads values (${viewer.id}, ${now})),
+    forgotten as (
+      delete from uploads where user_id = ${viewer.id} and created_at < ${subHours(now, 24)})
     insert into photos (id, owner_id, storage_path, width, height, created_at)
     values (${id}, ${viewer.id}, ${id}, ${width}, ${height}, ${now})`);
 }
