@@ -36,6 +36,7 @@ const anItem = fc.record({
 
 const aSearch = fc.record({
   step: away(4000),
+  measuredFrom: rarely(away(20_000), null),
   radius_km: fc.oneof(between(1, 25), fc.constant(25)),
   categories: rarely(fc.subarray(CATEGORIES), []),
   conditions: rarely(fc.subarray(CONDITIONS), []),
@@ -63,12 +64,14 @@ const CHANGES = {
       from items where id = ${id} on conflict do nothing`),
 };
 
-function toQuery(centre, {step, viewportM, recency, ...filters}) {
+function toQuery(centre, {step, measuredFrom, viewportM, recency, ...filters}) {
   const point = travel(centre, ...step);
   const [one, other] = [225, 45].map(way => travel(point, way, viewportM));
   const [south, north] = [one.lat, other.lat].sort((a, b) => a - b);
+  const origin = measuredFrom && travel(centre, ...measuredFrom);
   return {
     ...point,
+    ...(origin && {from_lat: origin.lat, from_lng: origin.lng}),
     ...filters,
     ...(recency && {recency_hours: recency}),
     ...(viewportM && {bounds: [south, one.lng, north, other.lng]}),
@@ -81,6 +84,7 @@ async function bruteForce(query) {
   const [south, west, north, east] = query.bounds ?? [-90, -180, 90, 180];
   const now = server.clock.now();
   const distance = sql`distance_m(${lat}, ${lng}, public_lat, public_lng)`;
+  const fromOrigin = sql`distance_m(${query.from_lat ?? lat}, ${query.from_lng ?? lng}, public_lat, public_lng)`;
   const terms = searchTerms(q).map(t => `(${t.prefix}:* | ${t.singular})`);
   const rows = await db.rows(sql`
     select id from items
@@ -93,7 +97,7 @@ async function bruteForce(query) {
       and condition = any(${conditions.length ? conditions : CONDITIONS})
       and created_at >= ${new Date(+now - (query.recency_hours ?? 1e4) * HOUR)}
       and (${!q} or search_words @@ ${terms.join(' & ')}::tsquery)
-    order by ${sort === 'nearest' ? distance : sql`created_at desc`}, id`);
+    order by ${sort === 'nearest' ? fromOrigin : sql`created_at desc`}, id`);
   return rows.map(row => row.id);
 }
 

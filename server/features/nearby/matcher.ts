@@ -1,11 +1,9 @@
-import {millisecondsInHour} from 'date-fns/constants';
-import {escapeRegExp} from 'es-toolkit';
 import {contains, encloses} from '../../../contract/bounds';
 import {EARTH_RADIUS_M} from '../../../contract/geo';
 import type {ItemSearch} from '../../../contract/nearby';
-import {searchTerms} from '../../../contract/searchWords';
 import type {Call, Viewer} from '../../context';
 import {hasBlocked} from '../posts/visibility';
+import {filtersOf, type Filter} from './filters';
 import {chordBetween, toVector, type Listing, type Vector} from './listing';
 import type {Quad} from './quad';
 
@@ -15,44 +13,17 @@ export interface Matches {
   loose: Listing[];
 }
 
-type Filter = (listing: Listing, now: number) => boolean;
-
-function keywordFilter(keywords: string): Filter {
-  // Each stored word is in quotes: so a beginning, or the whole of a singular.
-  const patterns = searchTerms(keywords).map(
-    ({prefix, singular}) =>
-      new RegExp(`'(?:${escapeRegExp(prefix)}|${escapeRegExp(singular)}')`),
-  );
-  return ({words}) =>
-    patterns.length > 0 && patterns.every(pattern => pattern.test(words));
-}
-
-/** One test for each filter that the search sets. */
-function filtersOf(search: ItemSearch): Filter[] {
-  const {categories, conditions, recency_hours: hours, q} = search;
-  const filters: (Filter | false)[] = [
-    categories.length > 0 && (({category}) => categories.includes(category)),
-    conditions.length > 0 && (({condition}) => conditions.includes(condition)),
-    !!hours &&
-      (({createdAt}, now) => now - createdAt <= hours * millisecondsInHour),
-    !!q && keywordFilter(q),
-  ];
-  return filters.filter(filter => filter !== false);
-}
-
 /** Which items a search finds: the one rule for the map, the list and sockets. */
 export class Matcher {
   private readonly centre: Vector;
   private readonly reach: number;
   private readonly bounds: ItemSearch['bounds'];
-  private readonly categories: ItemSearch['categories'];
   private readonly filters: Filter[];
 
   constructor(search: ItemSearch) {
     this.centre = toVector(search);
     this.reach = 2 * Math.sin((search.radius_km * 1000) / EARTH_RADIUS_M / 2);
     this.bounds = search.bounds;
-    this.categories = search.categories;
     this.filters = filtersOf(search);
   }
 
@@ -68,7 +39,8 @@ export class Matcher {
   /** Takes or leaves whole quads where their summaries allow, and reads the rest. */
   findIn(quads: readonly Quad[], {viewer, now}: Call): Matches {
     const time = now.getTime();
-    const {bounds, categories} = this;
+    const {bounds} = this;
+    const [filter] = this.filters;
     const blocked = [...viewer.blockedPersonas];
     const found: Matches = {whole: [], loose: []};
     const unread = [...quads];
@@ -85,12 +57,12 @@ export class Matcher {
         unread.push(...quad.parts);
         continue;
       }
-      const admitsAll = this.filters.length === 0 && !quad.involves(blocked);
+      const admitsAll = !filter && !quad.involves(blocked);
       if (isInside && isCurrent && admitsAll) {
         found.whole.push(quad);
         continue;
       }
-      for (const listing of quad.inCategories(categories)) {
+      for (const listing of filter?.candidatesIn?.(quad) ?? quad.listings) {
         if (
           (isInside || this.covers(listing)) &&
           (isCurrent || listing.expiresAt > time) &&
@@ -110,7 +82,7 @@ export class Matcher {
 
   private admits(listing: Listing, viewer: Viewer, now: number) {
     return (
-      this.filters.every(passes => passes(listing, now)) &&
+      this.filters.every(filter => filter.passes(listing, now)) &&
       !hasBlocked(viewer, listing)
     );
   }

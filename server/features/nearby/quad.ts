@@ -1,4 +1,4 @@
-import {groupBy, meanBy} from 'es-toolkit';
+import {groupBy, meanBy, uniq} from 'es-toolkit';
 import type {Bounds} from '../../../contract/bounds';
 import type {Point} from '../../../contract/geo';
 import {MapGrid} from '../../../contract/mapGrid';
@@ -33,6 +33,7 @@ export class Quad {
   readonly box: Bounds = {south: 90, west: 180, north: -90, east: -180};
   private cachedParts?: Quad[];
   private byCategory?: Partial<Record<Category, Listing[]>>;
+  private vocabulary?: string;
   private personas?: Set<string>;
 
   constructor(
@@ -55,11 +56,14 @@ export class Quad {
     }
   }
 
-  /** With no categories, all the listings. */
+  /** Each word that any of the listings has. */
+  get words(): string {
+    return (this.vocabulary ??= uniq(
+      this.listings.flatMap(({words}) => words.split(' ')),
+    ).join(' '));
+  }
+
   inCategories(categories: Category[]): readonly Listing[] {
-    if (categories.length === 0) {
-      return this.listings;
-    }
     const groups = (this.byCategory ??= groupBy(
       this.listings,
       listing => listing.category,

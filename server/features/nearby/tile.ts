@@ -4,12 +4,12 @@ import {Quad} from './quad';
 /** Tiles are about 2.4 km across. */
 export const TILE_LEVEL = 13;
 
-// Roughly what they take on the heap.
+// Roughly what they take on the heap, with their share of the quads' summaries.
 const TILE_BYTES = 800;
 const LISTING_BYTES = 700;
 
 const bytesOf = (listing: Listing | undefined) =>
-  listing ? LISTING_BYTES + listing.words.length : 0;
+  listing ? LISTING_BYTES + 2 * listing.words.length : 0;
 
 /** The listed items in one cell of the map. */
 export class Tile {

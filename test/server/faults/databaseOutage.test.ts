@@ -1,4 +1,5 @@
 import pg from 'pg';
+import sql from 'sql-template-tag';
 import {expect, it, onTestFinished, vi} from 'vitest';
 import {databaseUrlFor} from '../../../dev/server/postgres';
 import {freshSpot, itemFields} from '../../support/fixtures';
@@ -6,7 +7,7 @@ import {serverPerFile} from '../../support/serverPerFile';
 
 const SERVICE_RESTART = 1012;
 const send = vi.fn(async (_token, _message) => 'sent');
-const {server, visitor, signUpAll} = await serverPerFile({
+const {server, db, visitor, signUpAll} = await serverPerFile({
   environment: {LOG_LEVEL: 'silent'},
   adapters: {pushSender: {send}},
 });
@@ -20,12 +21,12 @@ async function controlDatabase() {
     admin.query(`alter database ${database} allow_connections ${allowed}`);
   return {
     restore: () => allow(true),
-    async cut() {
+    async cut(application = '%') {
       await allow(false);
       await admin.query(
         `select pg_terminate_backend(pid, 5000) from pg_stat_activity
-         where datname = $1 and usename = current_user`,
-        [database],
+         where datname = $1 and usename = current_user and application_name like $2`,
+        [database, application],
       );
     },
   };
@@ -73,4 +74,24 @@ it('answers 503 while the database is cut off, then carries on with sockets and 
   await expect
     .poll(() => send.mock.calls.map(([, push]) => push.body))
     .toEqual(['Before', 'After']);
+});
+
+it('answers from the database, not its caches, while it can’t hear of changes', async () => {
+  const database = await controlDatabase();
+  const spot = freshSpot();
+  const [maya, tom] = await signUpAll('Maya', 'Tom');
+  const titles = async () =>
+    (await tom.get('/items/map', spot)).pins.map(pin => pin.title).sort();
+  const first = await maya.postItem({...spot, title: 'Armchair'});
+  expect(await titles()).toEqual(['Armchair']);
+
+  // With the pool's connections all open, the listening one is cut and can't come back.
+  await Promise.all(Array.from({length: 10}, () => db.run(sql`select`)));
+  await database.cut('kerbfind changes');
+
+  await maya.postItem({...spot, title: 'Bookcase'});
+  await maya.patch(`/items/${first.id}`, {title: 'Sofa'});
+  expect(await titles()).toEqual(['Bookcase', 'Sofa']);
+  await tom.post('/auth/sign-out');
+  expect((await tom.send('GET', '/me')).status).toBe(401);
 });
