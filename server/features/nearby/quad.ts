@@ -12,6 +12,11 @@ const FINEST_LEVEL = 17;
 /** More than a chord's rounding error: a few thousandths of a millimetre. */
 const ROUNDING = 1e-12;
 
+function vocabularyOf(listings: readonly Listing[]) {
+  const text = listings.map(({words}) => words).join(' ');
+  return uniq(text.split(' ')).join(' ');
+}
+
 function stretch(box: Bounds, {lat, lng}: Point) {
   box.south = Math.min(box.south, lat);
   box.west = Math.min(box.west, lng);
@@ -58,9 +63,7 @@ export class Quad {
 
   /** Each word that any of the listings has. */
   get words(): string {
-    return (this.vocabulary ??= uniq(
-      this.listings.flatMap(({words}) => words.split(' ')),
-    ).join(' '));
+    return (this.vocabulary ??= vocabularyOf(this.listings));
   }
 
   inCategories(categories: Category[]): readonly Listing[] {
