@@ -26,6 +26,8 @@ export const GOOGLE_COLORS = {
   blue: '#4285F4',
 };
 
+export const YANDEX_COLORS = {red: '#FC3F1D', black: '#000000'};
+
 /** Apple allows its button only in black or white. */
 export const APPLE_BUTTON_COLORS = {light: '#000000', dark: '#FFFFFF'};
 

@@ -12,7 +12,9 @@ import {createAppStore} from '../../server/adapters/appStore';
 import {serverPerFile} from '../support/serverPerFile';
 import {firstPeriod, nextPeriod} from '../support/storePeriods';
 
-const {server, visitor, signUp} = await serverPerFile();
+const {server, visitor, signUp} = await serverPerFile({
+  environment: {LOG_LEVEL: 'silent'},
+});
 const bundleId = server.context.settings.APP_BUNDLE_ID;
 
 const NOW = server.clock.now().getTime();

@@ -1,5 +1,6 @@
 import {Linking, Pressable, StyleSheet, Text} from 'react-native';
 import {UrlTile} from 'react-native-maps';
+import {YANDEX_COLORS} from '../../../styles/artwork';
 
 // Yandex's default projection is elliptical, and would put the streets 20 km from the pins.
 const TILES =
@@ -7,7 +8,6 @@ const TILES =
 const MAPS_SITE = 'https://yandex.com/maps/';
 
 /** Yandex's own colours. Its tiles are light whatever the theme. */
-const BRAND = {red: '#FC3F1D', black: '#000000'};
 
 /** It has no `tileCachePath`, which would keep a 403 or 429 answer as the tile. */
 export function YandexTiles({apiKey}: {apiKey: string}) {
@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   pressed: {opacity: 0.5},
-  name: {color: BRAND.black, fontSize: 15, fontWeight: '600'},
-  initial: {color: BRAND.red},
+  name: {color: YANDEX_COLORS.black, fontSize: 15, fontWeight: '600'},
+  initial: {color: YANDEX_COLORS.red},
 });
