@@ -57,7 +57,7 @@ export class Matcher {
         unread.push(...quad.parts);
         continue;
       }
-      const admitsAll = !filter && !quad.involves(blocked);
+      const admitsAll = !filter && !quad.mayInvolve(blocked);
       if (isInside && isCurrent && admitsAll) {
         found.whole.push(quad);
         continue;

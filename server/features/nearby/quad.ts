@@ -76,13 +76,14 @@ export class Quad {
     );
   }
 
-  /** Whether a block on any of these personas would hide one of the listings. */
-  involves(personas: string[]): boolean {
-    return personas.some(persona =>
+  /** False only if no block on these personas hides a listing. */
+  mayInvolve(personas: string[]): boolean {
+    const has = (persona: string) =>
       (this.personas ??= new Set(this.listings.flatMap(personasOf))).has(
         persona,
-      ),
-    );
+      );
+    const isQuickerToRead = personas.length > this.listings.length;
+    return isQuickerToRead || personas.some(has);
   }
 
   /** The quads of the next level, if there are enough listings to split. */
