@@ -26,6 +26,7 @@ export const GOOGLE_COLORS = {
   blue: '#4285F4',
 };
 
+/** Yandex's tiles are light whatever the theme. */
 export const YANDEX_COLORS = {red: '#FC3F1D', black: '#000000'};
 
 /** Apple allows its button only in black or white. */

@@ -7,8 +7,6 @@ const TILES =
   'https://tiles.api-maps.yandex.ru/v1/tiles/?lang=en_US&l=map&projection=web_mercator&scale=2&x={x}&y={y}&z={z}';
 const MAPS_SITE = 'https://yandex.com/maps/';
 
-/** Yandex's own colours. Its tiles are light whatever the theme. */
-
 /** It has no `tileCachePath`, which would keep a 403 or 429 answer as the tile. */
 export function YandexTiles({apiKey}: {apiKey: string}) {
   return (
