@@ -78,12 +78,8 @@ export class Quad {
 
   /** False only if no block on these personas hides a listing. */
   mayInvolve(personas: string[]): boolean {
-    const has = (persona: string) =>
-      (this.personas ??= new Set(this.listings.flatMap(personasOf))).has(
-        persona,
-      );
     const isQuickerToRead = personas.length > this.listings.length;
-    return isQuickerToRead || personas.some(has);
+    return isQuickerToRead || personas.some(one => this.involves(one));
   }
 
   /** The quads of the next level, if there are enough listings to split. */
@@ -92,6 +88,11 @@ export class Quad {
       this.cachedParts ??= this.split(new MapGrid(this.level + 1));
     }
     return this.cachedParts;
+  }
+
+  private involves(persona: string) {
+    this.personas ??= new Set(this.listings.flatMap(personasOf));
+    return this.personas.has(persona);
   }
 
   private split(grid: MapGrid) {
