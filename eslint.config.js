@@ -57,15 +57,7 @@ function forbidImports(folders, paths = []) {
 
 export default [
   {
-    ignores: [
-      '.cache',
-      '.data',
-      '.expo',
-      'build',
-      'dist',
-      'ios',
-      'test-results',
-    ],
+    ignores: ['.cache', '.expo', 'build', 'dist', 'ios', 'test-results'],
   },
   ...reactNative,
   {rules: {'no-void': ['error', {allowAsStatement: true}]}},

@@ -1,3 +1,4 @@
+import {homedir} from 'node:os';
 import type {Logger} from 'pino';
 import {createServer, type RunningServer} from '../../server/createServer';
 import {createDiskPhotoStore} from '../../server/adapters/diskPhotoStore';
@@ -15,7 +16,8 @@ import {createStandInStore} from './store/standInStore';
 import {createDevTables} from './tables';
 
 const DEV_SETTINGS = {
-  PHOTO_DIR: '.data/photos',
+  // Like the database that names them, the photos outlast any one clone.
+  PHOTO_DIR: `${homedir()}/.kerbfind/photos`,
   OPERATOR_NAME: 'Kerbfind (development)',
   CONTACT_EMAIL: 'hello@kerbfind.example',
   APPLE_TEAM_ID: 'DEVTEAM123',

@@ -10,7 +10,10 @@ export function createDiskPhotoStore(directory: string): PhotoStore {
       await mkdir(path.dirname(pathOf(name)), {recursive: true});
       await writeFile(pathOf(name), bytes, {flush: true});
     },
-    read: name => readFile(pathOf(name)),
+    read: name =>
+      readFile(pathOf(name)).catch((error: NodeJS.ErrnoException) =>
+        error.code === 'ENOENT' ? null : Promise.reject(error),
+      ),
     remove: name => rm(pathOf(name), {force: true}),
   };
 }

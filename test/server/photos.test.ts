@@ -83,3 +83,9 @@ it('deletes a photo that is unattached after 24 hours, files and all', async () 
   });
   expect(files.join()).not.toContain(stray.id);
 });
+
+it('answers 404 for a photo whose file has gone', async () => {
+  const photo = await maya.uploadPhoto();
+  await server.context.photoStore.remove(`${photo.id}-full.jpg`);
+  expect((await visitor.send('GET', photo.url)).status).toBe(404);
+});

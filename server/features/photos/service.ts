@@ -56,5 +56,9 @@ export async function readPhoto(
   size: PhotoSize,
 ): Promise<Buffer> {
   const {storage_path} = await requirePhoto(work, id);
-  return work.photoStore.read(fileName(storage_path, size));
+  const bytes = await work.photoStore.read(fileName(storage_path, size));
+  if (!bytes) {
+    throw notFound('photo');
+  }
+  return bytes;
 }
